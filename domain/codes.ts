@@ -1,0 +1,36 @@
+import { MAX_CODE_LENGTH } from './limits';
+
+export interface QrPayload {
+  passId: string;
+  signature: string;
+  siteId: string;
+}
+
+/** Omits 0, 1, I, L and O, which are confused with each other. */
+export const SHORT_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+export const SHORT_CODE_LENGTH = 8;
+
+const QR_PATTERN = /^v1\.([\w-]{1,128})\.([\w-]{1,128})\.([\w-]+)$/i;
+const SHORT_CODE_PATTERN = new RegExp(`^[${SHORT_CODE_ALPHABET}]{${SHORT_CODE_LENGTH}}$`);
+
+export function formatQrPayload({ passId, signature, siteId }: QrPayload): string {
+  return `v1.${passId}.${siteId}.${signature}`;
+}
+
+/** Ignores whitespace, which line wrapping adds to a pasted code. */
+export function parseQrPayload(text: string): QrPayload | null {
+  if (text.length > MAX_CODE_LENGTH) {
+    return null;
+  }
+  const [, passId, siteId, signature] = QR_PATTERN.exec(text.replace(/\s/g, '')) ?? [];
+  return passId && siteId && signature ? { passId, signature, siteId } : null;
+}
+
+/** Returns the canonical short code, ignoring case, whitespace and hyphens. */
+export function parseShortCode(text: string): string | null {
+  if (text.length > MAX_CODE_LENGTH) {
+    return null;
+  }
+  const shortCode = text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+  return SHORT_CODE_PATTERN.test(shortCode) ? shortCode : null;
+}

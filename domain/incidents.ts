@@ -1,0 +1,13 @@
+import type { Incident, IncidentStatus } from './entities';
+
+import { INCIDENT_STATUSES } from './entities';
+
+/** Returns null for `closed`, the last status. */
+export function getNextIncidentStatus(status: IncidentStatus): IncidentStatus | null {
+  return INCIDENT_STATUSES[INCIDENT_STATUSES.indexOf(status) + 1] ?? null;
+}
+
+/** True when `incident` counts as an active alert. */
+export function isAlertIncident(incident: Incident): boolean {
+  return incident.severity === 'high' && incident.status === 'open';
+}

@@ -1,0 +1,11 @@
+import type { Role } from './entities';
+
+import { ROLES } from './entities';
+
+export function isRole(value: unknown): value is Role {
+  return ROLES.some((role) => role === value);
+}
+
+export function hasSupervisorRights(role: Role): boolean {
+  return role === 'supervisor' || role === 'admin';
+}

@@ -1,0 +1,103 @@
+import { MAX_SEARCH_TOKENS } from './limits';
+
+export interface SearchableRecord {
+  plate?: string;
+  unitLabel: string;
+  visitorName: string;
+}
+
+/** The folded text of a record. Compute it once per record, not once per keystroke. */
+export interface SearchKey {
+  plate: string;
+  /** Every word of the name and unit, each preceded by one space. */
+  words: string;
+}
+
+const MAX_TOKEN_LENGTH = 12;
+
+// Letters that Unicode decomposition does not reduce to a base letter.
+const LETTER_FOLDS: Record<string, string> = {
+  æ: 'ae',
+  đ: 'd',
+  ı: 'i',
+  ł: 'l',
+  ø: 'o',
+  œ: 'oe',
+  ß: 'ss',
+  ς: 'σ',
+};
+
+/** Folds case and diacritics. Returns the punctuation-separated parts of each word of `text`. */
+export function splitFoldedWords(text: string): string[][] {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/\p{M}/gu, '')
+    .replace(/[æđıłøœßς]/g, (letter) => LETTER_FOLDS[letter] ?? letter)
+    .split(/\s+/)
+    .map((word): string[] => word.match(/[\p{L}\p{N}]+/gu) ?? [])
+    .filter((parts) => parts.length > 0);
+}
+
+/** Reduces `text` to its folded letters and digits. */
+export function foldText(text: string): string {
+  return splitFoldedWords(text).flat().join('');
+}
+
+export function createSearchKey({ plate, unitLabel, visitorName }: SearchableRecord): SearchKey {
+  const words = splitFoldedWords(`${visitorName} ${unitLabel}`).flatMap((parts) =>
+    parts.length > 1 ? [parts.join(''), ...parts] : parts,
+  );
+  return { plate: plate ? foldText(plate) : '', words: ` ${words.join(' ')}` };
+}
+
+/**
+ * Every word of `query` must be a prefix of a word of the name or unit, or a substring of the
+ * plate. A word with punctuation matches either joined or part by part.
+ */
+export function createSearchMatcher(query: string): (key: SearchKey) => boolean {
+  const wordMatchers = splitFoldedWords(query).map(createWordMatcher);
+  return (key) => wordMatchers.every((matchesWord) => matchesWord(key));
+}
+
+function createWordMatcher(parts: string[]): (key: SearchKey) => boolean {
+  const matchesJoined = createTermMatcher(parts.join(''));
+  if (parts.length === 1) {
+    return matchesJoined;
+  }
+  const partMatchers = parts.map(createTermMatcher);
+  return (key) => matchesJoined(key) || partMatchers.every((matchesPart) => matchesPart(key));
+}
+
+function createTermMatcher(term: string): (key: SearchKey) => boolean {
+  const wordPrefix = ` ${term}`;
+  return (key) => key.words.includes(wordPrefix) || key.plate.includes(term);
+}
+
+export function matchesSearchQuery(record: SearchableRecord, query: string): boolean {
+  return createSearchMatcher(query)(createSearchKey(record));
+}
+
+/** The `searchTokens` of an access event: the word prefixes and the plate substrings. */
+export function createSearchTokens(record: SearchableRecord): string[] {
+  const key = createSearchKey(record);
+  const plateSuffixes = [...key.plate].map((_, index, characters) =>
+    characters.slice(index).join(''),
+  );
+  const tokens = [...plateSuffixes, ...key.words.split(' ')].flatMap(getPrefixes);
+  return [...new Set(tokens)].slice(0, MAX_SEARCH_TOKENS);
+}
+
+/**
+ * Returns the longest token that every record matching `query` has in its `searchTokens`, or null
+ * when `query` has no words.
+ */
+export function getQueryToken(query: string): string | null {
+  const tokens = splitFoldedWords(query).flatMap(([firstPart = '']) => getPrefixes(firstPart));
+  return tokens.sort((left, right) => right.length - left.length)[0] ?? null;
+}
+
+function getPrefixes(word: string): string[] {
+  const characters = [...word].slice(0, MAX_TOKEN_LENGTH);
+  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
