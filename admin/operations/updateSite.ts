@@ -1,0 +1,29 @@
+import type { Site } from '@domain';
+
+import { toDocumentData } from '@domain';
+
+import type { AdminServices } from './types';
+
+import { parseSite } from './fields';
+import { getSite } from './getSite';
+
+/** An undefined field keeps its value. An empty `emergencyPhone` removes the number. */
+export type SiteChanges = Partial<Omit<Site, 'id'>>;
+
+export async function updateSite(
+  services: AdminServices,
+  siteId: string,
+  changes: SiteChanges,
+): Promise<Site> {
+  const storedSite = await getSite(services, siteId);
+  const site = parseSite({
+    emergencyPhone: changes.emergencyPhone ?? storedSite.emergencyPhone,
+    id: siteId,
+    maxVisitHours: changes.maxVisitHours ?? storedSite.maxVisitHours,
+    name: changes.name ?? storedSite.name,
+    photoRequired: changes.photoRequired ?? storedSite.photoRequired,
+    timezone: changes.timezone ?? storedSite.timezone,
+  });
+  await services.firestore.collection('sites').doc(siteId).set(toDocumentData(site));
+  return site;
+}
