@@ -1,16 +1,15 @@
 import type { Site } from '@domain';
 
-import { toDocumentData } from '@domain';
-
 import type { AdminServices } from './types';
 
+import { getCollection } from '../../functions/src/records';
 import { parseSite } from './fields';
 
 /** `id` defaults to a generated id and `photoRequired` to false. */
 export type SiteInput = Partial<Site> & Pick<Site, 'name' | 'timezone'>;
 
 export async function createSite({ firestore }: AdminServices, input: SiteInput): Promise<Site> {
-  const sites = firestore.collection('sites');
+  const sites = getCollection(firestore, 'sites');
   const site = parseSite({
     ...input,
     id: input.id ?? sites.doc().id,
@@ -20,6 +19,6 @@ export async function createSite({ firestore }: AdminServices, input: SiteInput)
   if ((await reference.get()).exists) {
     throw new Error(`site "${site.id}" already exists; update-site changes it`);
   }
-  await reference.create(toDocumentData(site));
+  await reference.create(site);
   return site;
 }

@@ -1,9 +1,8 @@
 import type { Role, User } from '@domain';
 
-import { toDocumentData } from '@domain';
-
 import type { AdminServices } from './types';
 
+import { getReference } from '../../functions/src/records';
 import { parseName } from './fields';
 import { verifyAssignment } from './verifyAssignment';
 
@@ -22,9 +21,9 @@ export async function createUser(services: AdminServices, input: UserInput): Pro
   const displayName = parseName('displayName', input.displayName);
   await verifyAssignment(services, input);
 
-  const { uid } = await auth.createUser({ displayName, email: email.trim(), password });
+  const { uid } = await auth.createUser({ displayName, email, password });
   const user: User = { authId: uid, disabled: false, displayName, id: uid, role, siteId };
-  await firestore.collection('users').doc(uid).set(toDocumentData(user));
+  await getReference(firestore, 'users', uid).set(user);
   if (role) {
     await auth.setCustomUserClaims(uid, { role, siteId });
   }

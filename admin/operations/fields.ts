@@ -1,18 +1,24 @@
 import { IANAZone } from 'luxon';
+import { z } from 'zod';
 
 import type { Site } from '@domain';
 
 import { MAX_NAME_LENGTH } from '@domain';
 
-const ID_PATTERN = /^[\w-]{1,128}$/;
-const PHONE_PATTERN = /^\+?[\d ()./-]{3,30}$/;
+import { idSchema } from '../../functions/src/schemas';
+
+const emailSchema = z.email().max(254);
+
+// The lookahead excludes 5550100.0, a number that a spreadsheet has formatted as a decimal.
+const PHONE_PATTERN = /^(?!\d+\.0+$)\(?\+?[\d ().-]{3,30}$/;
+const INVISIBLE_PATTERN = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const MIN_PHONE_DIGITS = 3;
 const MAX_PHONE_DIGITS = 15;
 const MAX_VISIT_HOURS = 720;
 
-/** Composes accents and collapses whitespace, including no-break spaces and line breaks. */
+/** Composes accents, drops the invisible characters of pasted text, and collapses whitespace. */
 export function normalizeText(text: string): string {
-  return text.normalize('NFC').replace(/\s+/g, ' ').trim();
+  return text.normalize('NFC').replace(INVISIBLE_PATTERN, '').replace(/\s+/g, ' ').trim();
 }
 
 export function parseName(field: string, text: string): string {
@@ -23,6 +29,21 @@ export function parseName(field: string, text: string): string {
     );
   }
   return name;
+}
+
+export function parseEmail(field: string, text: string): string {
+  const email = normalizeText(text).toLowerCase();
+  if (!emailSchema.safeParse(email).success) {
+    throw new Error(`${field} must be an email address, received "${text}"`);
+  }
+  return email;
+}
+
+export function parseSiteId(siteId: string): string {
+  if (!idSchema.safeParse(siteId).success) {
+    throw new Error(`site id must be 1 to 128 letters, digits, "-" or "_", received "${siteId}"`);
+  }
+  return siteId;
 }
 
 export function parsePhone(field: string, text: string): string {
@@ -43,10 +64,6 @@ export function parsePhone(field: string, text: string): string {
 /** Returns `site` with its text normalized, or throws for the first invalid field. */
 export function parseSite(site: Site): Site {
   const { emergencyPhone, id, maxVisitHours, name, timezone } = site;
-  // The site id is part of the QR payload and of every photo key.
-  if (!ID_PATTERN.test(id)) {
-    throw new Error(`site id must be 1 to 128 letters, digits, "-" or "_", received "${id}"`);
-  }
   if (maxVisitHours !== undefined && !isValidVisitHours(maxVisitHours)) {
     throw new Error(
       `maxVisitHours must be an integer from 1 to ${MAX_VISIT_HOURS}, received ${maxVisitHours}`,
@@ -55,6 +72,7 @@ export function parseSite(site: Site): Site {
   return {
     ...site,
     emergencyPhone: emergencyPhone ? parsePhone('emergencyPhone', emergencyPhone) : undefined,
+    id: parseSiteId(id),
     name: parseName('name', name),
     timezone: parseTimezone(timezone),
   };

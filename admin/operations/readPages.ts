@@ -1,19 +1,18 @@
-import type { Query, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 
-const DEFAULT_PAGE_SIZE = 1000;
+export const PAGE_SIZE = 1000;
 
-/** Yields the documents of `query` one page at a time. The last page may be empty. */
-export async function* readPages(
-  query: Query,
-  pageSize = DEFAULT_PAGE_SIZE,
-): AsyncGenerator<QueryDocumentSnapshot[]> {
-  let pageQuery = query.limit(pageSize);
+/** Yields the records of `query` one page at a time. The last page may be empty. */
+export async function* readPages<StoredRecord>(
+  query: Query<StoredRecord>,
+): AsyncGenerator<StoredRecord[]> {
+  let pageQuery = query.limit(PAGE_SIZE);
   for (;;) {
     const { docs } = await pageQuery.get();
-    yield docs;
-    if (docs.length < pageSize) {
+    yield docs.map((document) => document.data());
+    if (docs.length < PAGE_SIZE) {
       return;
     }
-    pageQuery = pageQuery.startAfter(docs[pageSize - 1]);
+    pageQuery = query.startAfter(docs[PAGE_SIZE - 1]).limit(PAGE_SIZE);
   }
 }

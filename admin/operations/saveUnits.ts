@@ -1,11 +1,8 @@
-import { FieldValue } from 'firebase-admin/firestore';
-
 import type { Unit } from '@domain';
 
-import { fromDocumentData, toDocumentData } from '@domain';
+import type { AdminServices, BulkOptions } from './types';
 
-import type { AdminServices, ProgressHandler } from './types';
-
+import { getCollection, getReference } from '../../functions/src/records';
 import { readPages } from './readPages';
 import { splitIntoBatches } from './splitIntoBatches';
 import { getUnitId } from './unitIds';
@@ -14,12 +11,6 @@ const WRITE_BATCH_SIZE = 500;
 
 export type UnitInput = Pick<Unit, 'label' | 'phone' | 'residentUserIds'>;
 export type SavedUnit = Omit<Unit, 'updatedAt'>;
-
-export interface SaveUnitsOptions {
-  /** Computes the result and writes nothing. */
-  dryRun?: boolean;
-  onProgress?: ProgressHandler;
-}
 
 export interface SaveUnitsResult {
   createdCount: number;
@@ -36,7 +27,7 @@ export async function saveUnits(
   services: AdminServices,
   siteId: string,
   inputs: UnitInput[],
-  { dryRun = false, onProgress }: SaveUnitsOptions = {},
+  { dryRun = false, onProgress }: BulkOptions = {},
 ): Promise<SaveUnitsResult> {
   const storedUnits = await readUnits(services, siteId);
   const units = inputs.map((input) => ({ ...input, id: getUnitId(siteId, input.label), siteId }));
@@ -55,10 +46,10 @@ export async function saveUnits(
 }
 
 async function readUnits({ firestore }: AdminServices, siteId: string): Promise<Map<string, Unit>> {
-  const query = firestore.collection('units').where('siteId', '==', siteId);
+  const query = getCollection(firestore, 'units').where('siteId', '==', siteId);
   const units = new Map<string, Unit>();
   for await (const page of readPages(query)) {
-    page.forEach((document) => units.set(document.id, fromDocumentData<Unit>(document.data())));
+    page.forEach((unit) => units.set(unit.id, unit));
   }
   return units;
 }
@@ -74,17 +65,17 @@ function isUnchanged(unit: SavedUnit, storedUnit: undefined | Unit): boolean {
 async function writeUnits(
   { firestore }: AdminServices,
   units: SavedUnit[],
-  onProgress?: ProgressHandler,
+  onProgress?: BulkOptions['onProgress'],
 ): Promise<void> {
   let completedCount = 0;
   for (const batchUnits of splitIntoBatches(units, WRITE_BATCH_SIZE)) {
     const batch = firestore.batch();
     for (const unit of batchUnits) {
-      const data = { ...toDocumentData(unit), updatedAt: FieldValue.serverTimestamp() };
-      batch.set(firestore.collection('units').doc(unit.id), data);
+      // The collection's converter replaces updatedAt with the server timestamp.
+      batch.set(getReference(firestore, 'units', unit.id), { ...unit, updatedAt: Date.now() });
     }
     await batch.commit();
     completedCount += batchUnits.length;
-    onProgress?.(completedCount, units.length);
+    onProgress?.('Writing units', completedCount, units.length);
   }
 }

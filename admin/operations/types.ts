@@ -6,5 +6,9 @@ export interface AdminServices {
   firestore: Firestore;
 }
 
-/** Called after each batch of a long operation. */
-export type ProgressHandler = (completedCount: number, totalCount: number) => void;
+export interface BulkOptions {
+  /** Computes the result and writes nothing. */
+  dryRun?: boolean;
+  /** Called after each batch. */
+  onProgress?: (stage: string, completedCount: number, totalCount: number) => void;
+}

@@ -1,9 +1,8 @@
 import type { Site } from '@domain';
 
-import { toDocumentData } from '@domain';
-
 import type { AdminServices } from './types';
 
+import { getReference } from '../../functions/src/records';
 import { parseSite } from './fields';
 import { getSite } from './getSite';
 
@@ -24,6 +23,6 @@ export async function updateSite(
     photoRequired: changes.photoRequired ?? storedSite.photoRequired,
     timezone: changes.timezone ?? storedSite.timezone,
   });
-  await services.firestore.collection('sites').doc(siteId).set(toDocumentData(site));
+  await getReference(services.firestore, 'sites', siteId).set(site);
   return site;
 }

@@ -1,0 +1,3 @@
+export function getErrorMessage(error: unknown): string {
+  return String(error).replace(/^\w*Error: /, '');
+}
