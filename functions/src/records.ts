@@ -105,6 +105,29 @@ export function updateRecord<StoredRecord extends object>(
   return { ...record, ...changes };
 }
 
-function throwNotFound(path: string): never {
+/** Stores `record` unless its id exists. A replay from the same site gets the stored record. */
+export function createRecordOnce<StoredRecord extends { siteId: string }>(
+  reference: DocumentReference<StoredRecord>,
+  record: NoInfer<StoredRecord>,
+): Promise<{ isCreated: boolean; record: StoredRecord }> {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const storedRecord = await findRecord(reference, transaction);
+    if (!storedRecord) {
+      transaction.create(reference, record);
+      return { isCreated: true, record };
+    }
+    assertReplaySite(storedRecord, record.siteId, reference.id);
+    return { isCreated: false, record: storedRecord };
+  });
+}
+
+/** Refuses a client-generated `id` that a record of another site already has. */
+export function assertReplaySite(record: { siteId: string }, siteId: string, id: string): void {
+  if (record.siteId !== siteId) {
+    throw new RequestError('already-exists', `id ${id} is already in use`);
+  }
+}
+
+export function throwNotFound(path: string): never {
   throw new RequestError('not-found', `document ${path} was not found`);
 }

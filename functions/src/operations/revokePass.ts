@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Pass } from '@domain';
 

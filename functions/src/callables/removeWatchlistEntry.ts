@@ -1,0 +1,22 @@
+import * as z from 'zod';
+
+import { SUPERVISOR_ROLES } from '../access';
+import { defineStaffCallable } from '../defineCallable';
+import { findRecord, getReference, throwNotFound } from '../records';
+import { idSchema } from '../schemas';
+
+/** Removing an entry that is already gone succeeds. */
+export const removeWatchlistEntry = defineStaffCallable<'removeWatchlistEntry'>({
+  handle: ({ firestore, staff }, { entryId }) =>
+    firestore.runTransaction(async (transaction) => {
+      const reference = getReference(firestore, 'watchlistEntries', entryId);
+      const entry = await findRecord(reference, transaction);
+      if (entry && entry.siteId !== staff.siteId) {
+        throwNotFound(reference.path);
+      }
+      transaction.delete(reference);
+      return {};
+    }),
+  roles: SUPERVISOR_ROLES,
+  schema: z.strictObject({ entryId: idSchema }),
+});

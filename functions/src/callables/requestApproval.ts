@@ -1,0 +1,60 @@
+import * as z from 'zod';
+
+import type { ApprovalRequest } from '@domain';
+
+import { APPROVAL_TIMEOUT_MS } from '@domain';
+
+import type { StaffContext } from '../defineCallable';
+
+import { defineStaffCallable } from '../defineCallable';
+import { pushToResidents } from '../push';
+import { createRecordOnce, getRecord, getReference, getSiteRecord, updateRecord } from '../records';
+import { allowAbsent, companionsSchema, idSchema, nameSchema, plateSchema } from '../schemas';
+
+export const requestApproval = defineStaffCallable<'requestApproval'>({
+  async handle(context, input) {
+    const { firestore, nowMs, staff } = context;
+    const unit = await getSiteRecord(getReference(firestore, 'units', input.unitId), staff.siteId);
+    const reference = getReference(firestore, 'approvalRequests', input.id);
+    const { isCreated, record: request } = await createRecordOnce(reference, {
+      ...input,
+      createdAt: nowMs,
+      expiresAt: nowMs + APPROVAL_TIMEOUT_MS,
+      guardId: staff.userId,
+      guardName: staff.displayName,
+      siteId: staff.siteId,
+      state: 'pending',
+      unitLabel: unit.label,
+    });
+    if (!isCreated) {
+      return { request };
+    }
+    const reachedCount = await pushToResidents(context, unit, {
+      companions: request.companions,
+      kind: 'approval_request',
+      plate: request.plate,
+      requestId: request.id,
+      unitLabel: request.unitLabel,
+      visitorName: request.visitorName,
+    });
+    return { request: reachedCount > 0 ? request : await markUnreachable(context, request.id) };
+  },
+  schema: z.strictObject({
+    companions: companionsSchema,
+    id: idSchema,
+    plate: allowAbsent(plateSchema),
+    unitId: idSchema,
+    visitorName: nameSchema,
+  }),
+});
+
+/** Keeps an answer or a cancellation that arrived while the push was outstanding. */
+function markUnreachable({ firestore }: StaffContext, requestId: string): Promise<ApprovalRequest> {
+  const reference = getReference(firestore, 'approvalRequests', requestId);
+  return firestore.runTransaction(async (transaction) => {
+    const request = await getRecord(reference, transaction);
+    return request.state === 'pending'
+      ? updateRecord(transaction, reference, request, { state: 'unreachable' })
+      : request;
+  });
+}

@@ -1,0 +1,25 @@
+import type { Incident } from '@domain';
+
+import { isAlertIncident } from '@domain';
+
+import type { PushContext } from '../push';
+
+import { pushToSupervisors } from '../push';
+import { runOnce } from './runOnce';
+
+export async function pushHighSeverityIncident(
+  context: PushContext,
+  incident: Incident,
+): Promise<void> {
+  if (!isAlertIncident(incident)) {
+    return;
+  }
+  const { id, reportedBy, siteId, title } = incident;
+  await runOnce(context.firestore, `incident-${id}`, () =>
+    pushToSupervisors(
+      context,
+      { excludedUserId: reportedBy, siteId },
+      { incidentId: id, kind: 'high_severity_incident', title },
+    ),
+  );
+}

@@ -1,0 +1,53 @@
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { fromDocumentData, toDocumentData } from '@domain';
+
+import { PUSH_TIMEOUT_MS } from '../push';
+
+/** Longer than an operation takes, and shorter than the timeout of a trigger. */
+const LEASE_DURATION_MS = 3 * PUSH_TIMEOUT_MS;
+const POLL_INTERVAL_MS = 250;
+
+/** Stored in `triggerLeases`, which no client reads or writes. */
+interface TriggerLease {
+  completedAt?: number;
+  expiresAt: number;
+}
+
+/**
+ * Runs `operation` once for `leaseId`, although events are delivered at least once. A duplicate
+ * waits for the holder of the lease, and takes over if that holder fails before it completes.
+ */
+export async function runOnce(
+  firestore: Firestore,
+  leaseId: string,
+  operation: () => Promise<unknown>,
+): Promise<void> {
+  const reference = firestore.collection('triggerLeases').doc(leaseId);
+  let status = await acquireLease(reference);
+  while (status === 'held') {
+    await sleep(POLL_INTERVAL_MS);
+    status = await acquireLease(reference);
+  }
+  if (status === 'acquired') {
+    await operation();
+    await reference.update({ completedAt: new Date() });
+  }
+}
+
+function acquireLease(reference: DocumentReference): Promise<'acquired' | 'completed' | 'held'> {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const data = (await transaction.get(reference)).data();
+    const lease = data && fromDocumentData<TriggerLease>(data);
+    if (lease?.completedAt) {
+      return 'completed';
+    }
+    if (lease && lease.expiresAt > Date.now()) {
+      return 'held';
+    }
+    transaction.set(reference, toDocumentData({ expiresAt: Date.now() + LEASE_DURATION_MS }));
+    return 'acquired';
+  });
+}
