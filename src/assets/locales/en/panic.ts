@@ -1,0 +1,1 @@
+export const panic = {} as const;

@@ -1,0 +1,5 @@
+export * from './atoms';
+export * from './molecules';
+export * from './organisms';
+export * from './PanicSlotContext';
+export * from './templates';

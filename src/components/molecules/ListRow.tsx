@@ -1,0 +1,98 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { PressableProps } from 'react-native';
+
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+
+import type { ColorName, TextVariant } from '@/assets/theme';
+
+import { spacing } from '@/assets/theme';
+
+import type { RowPosition } from './RowSurface';
+
+import { AppText, Icon, PressableArea } from '../atoms';
+import { RowSurface } from './RowSurface';
+
+export interface ListRowProps
+  extends RowPosition, Pick<PressableProps, 'aria-busy' | 'aria-checked' | 'aria-label' | 'role'> {
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  leading?: ReactNode;
+  onPress?: () => void;
+  subtitle?: ReactNode;
+  title: string;
+  titleTone?: ColorName;
+  trailing?: ReactNode;
+}
+
+function renderSecondary(content: ReactNode, variant: TextVariant): ReactNode {
+  if (typeof content !== 'string') {
+    return content;
+  }
+  return content ? (
+    <AppText tone="secondary" variant={variant}>
+      {content}
+    </AppText>
+  ) : null;
+}
+
+export function ListRow({
+  hasChevron,
+  isDisabled,
+  isFirst,
+  isLast,
+  leading,
+  onPress,
+  subtitle,
+  title,
+  titleTone,
+  trailing,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const content = (
+    <>
+      {leading}
+      <View style={styles.text}>
+        <AppText numberOfLines={2} tone={isDisabled ? 'secondary' : titleTone} variant="label">
+          {title}
+        </AppText>
+        {renderSecondary(subtitle, 'subtitle')}
+      </View>
+      {Boolean(trailing) && (
+        <View style={styles.trailing}>{renderSecondary(trailing, 'caption')}</View>
+      )}
+      {hasChevron && <Icon icon={ChevronRight} tone="secondary" />}
+    </>
+  );
+
+  return (
+    <RowSurface isFirst={isFirst} isLast={isLast}>
+      {onPress ? (
+        <PressableArea
+          {...accessibilityProps}
+          disabled={isDisabled}
+          onPress={onPress}
+          style={styles.row}
+        >
+          {content}
+        </PressableArea>
+      ) : (
+        <View {...accessibilityProps} style={styles.row}>
+          {content}
+        </View>
+      )}
+    </RowSurface>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    minHeight: 56,
+    paddingVertical: 11,
+  },
+  text: { flex: 1 },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '42%' },
+});

@@ -1,0 +1,5 @@
+export * from './BottomSheet';
+export * from './ConfirmSheet';
+export * from './FloatingMessageProvider';
+export * from './OptionSheet';
+export * from './TabBar';

@@ -1,0 +1,3 @@
+export * from './ScreenBody';
+export * from './StackScreen';
+export * from './TabScreen';

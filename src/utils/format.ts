@@ -1,0 +1,23 @@
+import type { Coordinates } from '@domain';
+
+// Five decimals resolve about one metre.
+const COORDINATE_DECIMALS = 5;
+
+export function formatNumber(value: number, language: string): string {
+  return value.toLocaleString(language);
+}
+
+/** Uses a decimal point in every language, so that the text can be typed into a map. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(COORDINATE_DECIMALS)}, ${lng.toFixed(COORDINATE_DECIMALS)}`;
+}
+
+/** The first letter or digit of the first and last words; empty when `name` has none. */
+export function getInitials(name: string): string {
+  const initials = name
+    .normalize('NFC')
+    .split(/\s+/)
+    .flatMap((word) => word.match(/[\p{L}\p{N}]/u)?.[0] ?? []);
+  const [first = '', ...rest] = initials;
+  return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
+}

@@ -1,0 +1,5 @@
+export * from './createThemedStyles';
+export * from './format';
+export * from './timeFormatter';
+export * from './useExclusivePress';
+export * from './useScreenReaderMessage';
