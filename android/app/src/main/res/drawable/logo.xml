@@ -1,0 +1,22 @@
+<?xml version="1.0" encoding="utf-8"?>
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="96dp"
+    android:height="96dp"
+    android:viewportWidth="96"
+    android:viewportHeight="96">
+    <path
+        android:fillColor="@color/accent"
+        android:pathData="M24,0 h48 a24,24 0 0 1 24,24 v48 a24,24 0 0 1 -24,24 h-48 a24,24 0 0 1 -24,-24 v-48 a24,24 0 0 1 24,-24 Z" />
+    <path
+        android:pathData="M27,75 V45 a21,21 0 0 1 42,0 V75"
+        android:strokeColor="@android:color/white"
+        android:strokeLineCap="round"
+        android:strokeWidth="8" />
+    <path
+        android:fillColor="@color/lamp"
+        android:pathData="M40,47 a8,8 0 1 0 16,0 a8,8 0 1 0 -16,0 Z" />
+    <path
+        android:fillAlpha="0.45"
+        android:fillColor="@color/lamp"
+        android:pathData="M43,60 h10 l5,18 H38 Z" />
+</vector>
