@@ -1,11 +1,28 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const dotenv = require('dotenv');
+const path = require('node:path');
+const tsx = require('tsx/cjs/api');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+const { parseFirebaseOptions, VARIABLE_NAMES } = tsx.require(
+  './src/config/parseFirebaseOptions.ts',
+  __filename,
+);
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), config);
+// The transform workers inherit these variables, and Babel inlines them.
+dotenv.config({ path: path.join(__dirname, '.env'), quiet: true });
+
+const defaultConfig = getDefaultConfig(__dirname);
+
+module.exports = mergeConfig(defaultConfig, {
+  // Metro's cache key ignores the environment, so a changed .env would keep its old values.
+  cacheVersion: JSON.stringify(VARIABLE_NAMES.map((name) => process.env[name])),
+  transformer: {
+    getTransformOptions(entryFiles, options, getDependencies) {
+      // Gradle and Xcode bundle through Metro, so an incomplete .env fails their release build.
+      if (!options.dev) {
+        parseFirebaseOptions(process.env);
+      }
+      return defaultConfig.transformer.getTransformOptions(entryFiles, options, getDependencies);
+    },
+  },
+});

@@ -1,0 +1,28 @@
+import ReactNativeBiometrics from 'react-native-biometrics';
+
+import type { Device } from '../types';
+
+const sensor = new ReactNativeBiometrics({ allowDeviceCredentials: true });
+
+export const biometrics: Device['biometrics'] = {
+  async authenticate({ cancelLabel, promptMessage }) {
+    try {
+      const { success } = await sensor.simplePrompt({
+        cancelButtonText: cancelLabel,
+        promptMessage,
+      });
+      return success ? 'success' : 'cancelled';
+    } catch {
+      return 'failed';
+    }
+  },
+
+  async isAvailable() {
+    try {
+      const { available } = await sensor.isSensorAvailable();
+      return available;
+    } catch {
+      return false;
+    }
+  },
+};
