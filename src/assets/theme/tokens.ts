@@ -65,9 +65,9 @@ export const themes: Record<ColorScheme, Theme> = {
   light: { colors: lightColors, scheme: 'light' },
 };
 
-/** `color` (#RRGGBB) at 12.5% opacity: the background of pills, icon discs and notices. */
+/** `color` (#RRGGBB) at 12% opacity: the background of pills, icon discs and notices. */
 export function getTint(color: string): string {
-  return `${color}20`;
+  return `${color}1F`;
 }
 
 /** Each weight is its own family, so no style sets `fontWeight`. */

@@ -29,6 +29,7 @@ export function AppText({
     <Text
       {...textProps}
       style={[
+        styles.text,
         typography[variant],
         { color: colors[tone] },
         weight && { fontFamily: fonts[weight] },
@@ -39,4 +40,4 @@ export function AppText({
   );
 }
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({ centered: { textAlign: 'center' }, text: { minWidth: 0 } });

@@ -94,5 +94,5 @@ const styles = StyleSheet.create({
     paddingVertical: 11,
   },
   text: { flex: 1 },
-  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '42%' },
+  trailing: { alignItems: 'flex-end', gap: 2, maxWidth: '48%' },
 });

@@ -7,6 +7,7 @@ import FlashMessage from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes, spacing } from '@/assets/theme';
+import { ThemeProvider, useTheme } from '@/context/ThemeContext';
 import { createThemedStyles } from '@/utils';
 
 import { AppText, Card, FadeIn, Icon } from '../atoms';
@@ -33,7 +34,7 @@ function FloatingMessageCard({
   const tone = type === 'danger' || type === 'success' || type === 'warning' ? type : 'accent';
 
   return (
-    <Card borderTone={tone} style={styles.card}>
+    <Card style={styles.card}>
       <Icon icon={TONE_ICONS[tone]} size={sizes.headerIcon} tone={tone} />
       <View style={styles.fill}>
         <AppText numberOfLines={3} variant="label">
@@ -76,7 +77,7 @@ export function FloatingMessageProvider({ children }: { children: ReactNode }): 
         <FlashMessage
           animated={false}
           canRegisterAsDefault={false}
-          MessageComponent={FadingMessageCard}
+          MessageComponent={InvertedMessageCard}
           position="top"
           ref={hostRef}
         />
@@ -85,11 +86,15 @@ export function FloatingMessageProvider({ children }: { children: ReactNode }): 
   );
 }
 
-function FadingMessageCard(props: MessageComponentProps): ReactElement {
+/** Uses the opposite colour scheme, so that the message stands out from the cards under it. */
+function InvertedMessageCard(props: MessageComponentProps): ReactElement {
+  const { scheme } = useTheme();
   return (
-    <FadeIn key={props.message.message}>
-      <FloatingMessageCard {...props} />
-    </FadeIn>
+    <ThemeProvider appearance={scheme === 'dark' ? 'light' : 'dark'}>
+      <FadeIn key={props.message.message}>
+        <FloatingMessageCard {...props} />
+      </FadeIn>
+    </ThemeProvider>
   );
 }
 
