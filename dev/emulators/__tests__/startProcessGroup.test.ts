@@ -1,0 +1,19 @@
+import { once } from 'node:events';
+
+import { startProcessGroup } from '../startProcessGroup';
+
+test('ends the descendants of the command on stop', async () => {
+  const { child, stop } = startProcessGroup('sh', ['-c', 'sleep 600 & echo started; wait']);
+  await once(child.stdout, 'data');
+  // The descendant inherits the pipe, so the pipe closes only after the descendant has ended.
+  const pipeClosed = once(child.stdout, 'close');
+
+  await stop();
+
+  await pipeClosed;
+  expect(child.signalCode).toBe('SIGINT');
+});
+
+test('resolves exited to null when the command does not exist', async () => {
+  expect(await startProcessGroup('gatelight-missing-command', []).exited).toBeNull();
+});

@@ -1,0 +1,20 @@
+export interface Emitter<Value> {
+  clear(): void;
+  emit(value: Value): void;
+  /** Returns the function that removes `listener`. */
+  subscribe(listener: (value: Value) => void): () => void;
+}
+
+export function createEmitter<Value>(): Emitter<Value> {
+  const listeners = new Set<(value: Value) => void>();
+  return {
+    clear: () => listeners.clear(),
+    emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+  };
+}

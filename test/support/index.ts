@@ -1,0 +1,6 @@
+export * from './accounts';
+export * from './adminServices';
+export * from './cleanup';
+export * from './createSiteFixture';
+export * from './pushes';
+export * from './waitUntil';
