@@ -29,19 +29,19 @@ const ICON_SIZE = 52;
 
 const STATUS_STYLES: Record<
   ResultBannerStatus,
-  { content: ColorName; defaultIcon?: IconComponent; fill: ColorName }
+  { content: ColorName; fill: ColorName; statusIcon?: IconComponent }
 > = {
   checking: { content: 'text', fill: 'divider' },
-  danger: { content: 'onFill', defaultIcon: CircleX, fill: 'dangerFill' },
-  success: { content: 'onBrightFill', defaultIcon: CircleCheck, fill: 'successFill' },
-  warning: { content: 'onBrightFill', defaultIcon: CloudOff, fill: 'warningFill' },
+  danger: { content: 'onFill', fill: 'dangerFill', statusIcon: CircleX },
+  success: { content: 'onBrightFill', fill: 'successFill', statusIcon: CircleCheck },
+  warning: { content: 'onBrightFill', fill: 'warningFill', statusIcon: CloudOff },
 };
 
 /** A result that reads at arm's length. Each new title is announced to screen readers. */
 export function ResultBanner({ detail, icon, status, title }: ResultBannerProps): ReactElement {
   const { colors } = useTheme();
-  const { content, defaultIcon, fill } = STATUS_STYLES[status];
-  const shownIcon = icon ?? defaultIcon;
+  const { content, fill, statusIcon } = STATUS_STYLES[status];
+  const shownIcon = icon ?? statusIcon;
   useScreenReaderMessage(title);
 
   return (

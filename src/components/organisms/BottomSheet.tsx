@@ -67,7 +67,7 @@ export function BottomSheet({
         >
           <View style={styles.header}>
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-            <AppText numberOfLines={3} role="heading" style={styles.fill} variant="header">
+            <AppText numberOfLines={5} role="heading" style={styles.fill} variant="header">
               {title}
             </AppText>
             {panicSlots.header}
