@@ -1,4 +1,5 @@
 import { MAX_CODE_LENGTH } from './limits';
+import { normalizeTypedCode } from './typedCodes';
 
 export interface QrPayload {
   passId: string;
@@ -10,7 +11,8 @@ export interface QrPayload {
 export const SHORT_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 export const SHORT_CODE_LENGTH = 8;
 
-const QR_PATTERN = /^v1\.([\w-]{1,128})\.([\w-]{1,128})\.([\w-]+)$/i;
+// Firestore reserves document ids of the form __name__, so no passId has that form.
+const QR_PATTERN = /^v1\.(?!__[\w-]*__\.)([\w-]{1,128})\.([\w-]{1,128})\.([\w-]+)$/i;
 const SHORT_CODE_PATTERN = new RegExp(`^[${SHORT_CODE_ALPHABET}]{${SHORT_CODE_LENGTH}}$`);
 
 export function formatQrPayload({ passId, signature, siteId }: QrPayload): string {
@@ -22,7 +24,7 @@ export function parseQrPayload(text: string): QrPayload | null {
   if (text.length > MAX_CODE_LENGTH) {
     return null;
   }
-  const [, passId, siteId, signature] = QR_PATTERN.exec(text.replace(/\s/g, '')) ?? [];
+  const [, passId, siteId, signature] = QR_PATTERN.exec(normalizeTypedCode(text)) ?? [];
   return passId && siteId && signature ? { passId, signature, siteId } : null;
 }
 
@@ -31,6 +33,6 @@ export function parseShortCode(text: string): string | null {
   if (text.length > MAX_CODE_LENGTH) {
     return null;
   }
-  const shortCode = text.replace(/[\s\u2010-\u2015-]/g, '').toUpperCase();
+  const shortCode = normalizeTypedCode(text).replace(/-/g, '').toUpperCase();
   return SHORT_CODE_PATTERN.test(shortCode) ? shortCode : null;
 }

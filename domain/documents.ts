@@ -18,7 +18,12 @@ function toDocumentValue(field: string, value: unknown): unknown {
   if (Array.isArray(value)) {
     return value.map((element) => toDocumentValue(field, element));
   }
-  return typeof value === 'object' && value !== null ? toDocumentData(value) : value;
+  return isPlainObject(value) ? toDocumentData(value) : value;
+}
+
+// A class instance, such as a date or a server timestamp sentinel, is already a Firestore value.
+function isPlainObject(value: unknown): value is object {
+  return typeof value === 'object' && value?.constructor?.name === 'Object';
 }
 
 /** Converts timestamps to whole milliseconds, and omits the query-only field `searchTokens`. */

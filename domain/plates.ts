@@ -1,13 +1,10 @@
+import { normalizeTypedCode } from './typedCodes';
+
 const PLATE_PATTERN = /^(?=.*[\p{L}\p{N}])[\p{L}\p{M}\p{N}-]{2,10}$/u;
 
 /** Uppercases, removes whitespace, and maps full-width characters and dashes to plain ones. */
 export function normalizePlate(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\s/g, '')
-    .replace(/[\u2010-\u2015\u2212]/g, '-')
-    .toUpperCase()
-    .normalize('NFC');
+  return normalizeTypedCode(text).toUpperCase().normalize('NFC');
 }
 
 /** `plate` is a normalized plate: 2 to 10 letters, digits or hyphens, in any script. */

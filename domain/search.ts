@@ -19,21 +19,32 @@ const MAX_TOKEN_LENGTH = 12;
 const LETTER_FOLDS: Record<string, string> = {
   æ: 'ae',
   đ: 'd',
+  ð: 'd',
+  ħ: 'h',
   ı: 'i',
   ł: 'l',
   ø: 'o',
   œ: 'oe',
   ß: 'ss',
+  þ: 'th',
   ς: 'σ',
 };
+const FOLDED_LETTER_PATTERN = new RegExp(`[${Object.keys(LETTER_FOLDS).join('')}]`, 'g');
+
+// Both are typed as apostrophes. Unicode decomposes the accent into a space, and classifies the
+// modifiers, such as the ʻokina, as letters.
+const ACUTE_ACCENT_PATTERN = /´/g;
+const MODIFIER_APOSTROPHE_PATTERN = /[\u02B9-\u02BF]/g;
 
 /** Folds case and diacritics. Returns the punctuation-separated parts of each word of `text`. */
 export function splitFoldedWords(text: string): string[][] {
   return text
+    .replace(ACUTE_ACCENT_PATTERN, "'")
     .normalize('NFKD')
+    .replace(MODIFIER_APOSTROPHE_PATTERN, "'")
     .toLowerCase()
     .replace(/\p{M}/gu, '')
-    .replace(/[æđıłøœßς]/g, (letter) => LETTER_FOLDS[letter] ?? letter)
+    .replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDS[letter] ?? letter)
     .split(/\s+/)
     .map((word): string[] => word.match(/[\p{L}\p{N}]+/gu) ?? [])
     .filter((parts) => parts.length > 0);
@@ -78,7 +89,10 @@ export function matchesSearchQuery(record: SearchableRecord, query: string): boo
   return createSearchMatcher(query)(createSearchKey(record));
 }
 
-/** The `searchTokens` of an access event: the word prefixes and the plate substrings. */
+/**
+ * The `searchTokens` of an access event: the word prefixes and the plate substrings. A name and a
+ * unit of MAX_NAME_LENGTH fit in MAX_SEARCH_TOKENS unless folding expands most of their characters.
+ */
 export function createSearchTokens(record: SearchableRecord): string[] {
   const key = createSearchKey(record);
   const plateSuffixes = [...key.plate].map((_, index, characters) =>

@@ -12,8 +12,15 @@ export interface TimeRange {
 
 /** The calendar day in `timezone` that contains `nowMs`. */
 export function getSiteDayRange(timezone: string, nowMs: number): TimeRange {
-  const start = DateTime.fromMillis(nowMs, { zone: timezone }).startOf('day');
-  return { endMs: start.plus({ days: 1 }).startOf('day').toMillis(), startMs: start.toMillis() };
+  const start = getDayStart(DateTime.fromMillis(nowMs, { zone: timezone }));
+  return { endMs: getDayStart(start.plus({ days: 1 })).toMillis(), startMs: start.toMillis() };
+}
+
+// Where daylight saving repeats midnight (Havana, the Azores), `startOf` can return the second one.
+function getDayStart(instant: DateTime): DateTime {
+  const midnight = instant.startOf('day');
+  const beforeMidnight = midnight.minus({ milliseconds: 1 });
+  return beforeMidnight.day === midnight.day ? beforeMidnight.startOf('day') : midnight;
 }
 
 /** 2, 4, 8 … seconds after `attemptCount` failed attempts, capped at 5 minutes. */
