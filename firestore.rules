@@ -271,6 +271,10 @@ service cloud.firestore {
         && hasSupervisorRights();
     }
 
+    match /triggerLeases/{leaseId} {
+      allow read, write: if false;
+    }
+
     match /units/{unitId} {
       allow read: if canReadSite(resource.data.siteId);
     }
