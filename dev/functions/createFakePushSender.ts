@@ -1,14 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { PushPayload, PushSender } from '@domain';
-
-/** A document of `devPushes`, as `fromDocumentData` returns it. */
-export interface RecordedPush {
-  deliveredUserIds: string[];
-  payload: PushPayload;
-  sentAt: number;
-  userIds: string[];
-}
+import type { PushSender } from '@domain';
 
 /** A document of `devPushFailures`, whose id is the user that it applies to. */
 export interface PushFailure {

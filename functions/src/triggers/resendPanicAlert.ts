@@ -6,6 +6,7 @@ import type { PushContext } from '../push';
 
 import { findRecord, getReference } from '../records';
 import { deliverPanicPush } from './deliverPanicPush';
+import { runOnce } from './runOnce';
 
 /** Waits until `resendDelayMs` after `receivedAt`, then pushes once more if nobody has answered. */
 export async function resendPanicAlert(
@@ -16,16 +17,12 @@ export async function resendPanicAlert(
   const elapsedMs = Math.max(Date.now() - (alert.receivedAt ?? Date.now()), 0);
   await sleep(Math.max(resendDelayMs - elapsedMs, 0));
 
-  const reference = getReference(firestore, 'panicAlerts', alert.id);
-  const isResendDue = await firestore.runTransaction(async (transaction) => {
-    const currentAlert = await findRecord(reference, transaction);
-    if (currentAlert?.state !== 'sent' || currentAlert.resentAt !== undefined) {
-      return false;
+  await runOnce(firestore, `panic-resend-${alert.id}`, async () => {
+    const reference = getReference(firestore, 'panicAlerts', alert.id);
+    const currentAlert = await findRecord(reference);
+    if (currentAlert?.state === 'sent' && currentAlert.resentAt === undefined) {
+      await deliverPanicPush(context, alert, { isResend: true });
+      await reference.update({ resentAt: new Date() });
     }
-    transaction.update(reference, { resentAt: new Date() });
-    return true;
   });
-  if (isResendDue) {
-    await deliverPanicPush(context, alert, { isResend: true });
-  }
 }

@@ -1,0 +1,187 @@
+import { HOUR_MS } from '@domain';
+
+import { createVisitEntry, getAdminServices } from '../support';
+import { createGateFixture } from './gateFixture';
+
+let gate;
+
+beforeAll(async () => {
+  gate = await createGateFixture();
+});
+
+async function getPassVisits({ pass }) {
+  return (await gate.getRecords('visits')).filter(({ passId }) => passId === pass.id);
+}
+
+describe('a valid pass', () => {
+  test('stores the visit and entry event that the response holds', async () => {
+    const entry = createVisitEntry(await gate.addPass(), { companions: 2, plate: 'abc 123' });
+
+    const { events, visits } = await gate.requestEntry(entry);
+
+    expect(visits).toMatchObject([
+      { entryGuardId: gate.guard.id, plate: 'ABC123', state: 'inside' },
+    ]);
+    expect(visits).toStrictEqual([await gate.getRecord('visits', entry.id)]);
+    expect(events).toStrictEqual([await gate.getRecord('accessEvents', `${entry.id}-entry`)]);
+  });
+
+  test('indexes the entry event for search', async () => {
+    const entry = createVisitEntry(await gate.addPass(), { plate: 'ABC123' });
+
+    await gate.requestEntry(entry);
+
+    const event = await getAdminServices().firestore.doc(`accessEvents/${entry.id}-entry`).get();
+    expect(event.get('searchTokens')).toEqual(expect.arrayContaining(['mend', 'c12', 'a101']));
+  });
+
+  test('consumes a single-use pass', async () => {
+    const issued = await gate.addPass();
+
+    const { pass } = await gate.requestEntry(createVisitEntry(issued));
+
+    const storedPass = await gate.getRecord('passes', pass.id);
+    expect(storedPass).toMatchObject({ status: 'used', usesLeft: 0 });
+    expect(storedPass).toEqual({ ...pass, updatedAt: expect.any(Number) });
+    expect(storedPass.updatedAt).toBeGreaterThan(pass.updatedAt);
+  });
+
+  test('takes the visitor and unit from the pass, not from the phone', async () => {
+    const fields = { unitId: 'another-unit', unitLabel: 'Z-9', visitorName: 'Another Name' };
+
+    const { visits } = await gate.requestEntry(createVisitEntry(await gate.addPass(), fields));
+
+    expect(visits).toMatchObject([
+      { unitId: gate.unit.id, unitLabel: 'A-101', visitorName: 'Laura Mendez' },
+    ]);
+  });
+
+  test('accepts the short code', async () => {
+    const issued = await gate.addPass();
+
+    const result = await gate.requestEntry(createVisitEntry(issued, { code: issued.shortCode }));
+
+    expect(result.outcome).toBe('admitted');
+  });
+
+  test('stores the plate as lastPlate', async () => {
+    const issued = await gate.addPass({ type: 'permanent' });
+
+    await gate.requestEntry(createVisitEntry(issued, { plate: 'XYZ-9' }));
+
+    expect((await gate.getRecord('passes', issued.pass.id)).lastPlate).toBe('XYZ-9');
+  });
+
+  test('does not write a permanent pass when nothing changed', async () => {
+    const issued = await gate.addPass({ type: 'permanent' });
+
+    await gate.requestEntry(createVisitEntry(issued));
+
+    expect(await gate.getRecord('passes', issued.pass.id)).toEqual(issued.pass);
+  });
+
+  test('clamps a future entryAt to receivedAt', async () => {
+    const entry = createVisitEntry(await gate.addPass(), { entryAt: Date.now() + HOUR_MS });
+
+    const { visits } = await gate.recordEntry(entry);
+
+    expect(visits[0].entryAt).toBe(visits[0].receivedAt);
+  });
+
+  test('closes the earlier open visit as a missed exit', async () => {
+    const issuedPass = await gate.addPass({ type: 'permanent' });
+    const earlierVisit = await gate.addVisit(gate.guard, { issuedPass });
+
+    const { events } = await gate.requestEntry(createVisitEntry(issuedPass));
+
+    expect(events.map(({ movement }) => movement)).toEqual(['entry', 'exit']);
+    expect(await gate.getRecord('visits', earlierVisit.id)).toMatchObject({
+      missedExit: true,
+      state: 'exited',
+    });
+  });
+});
+
+describe('concurrency and replay', () => {
+  test('admits one of 20 concurrent requests for a single-use pass', async () => {
+    const issued = await gate.addPass();
+
+    const results = await Promise.all(
+      Array.from({ length: 20 }, () => gate.requestEntry(createVisitEntry(issued))),
+    );
+
+    expect(results.filter(({ problem }) => problem === 'already_used')).toHaveLength(19);
+    expect(await getPassVisits(issued)).toHaveLength(1);
+  });
+
+  test('stores one visit and sends one push for a replayed id', async () => {
+    const issued = await gate.addPass();
+    const entry = createVisitEntry(issued);
+
+    await gate.requestEntry(entry);
+    const replay = await gate.recordEntry(entry);
+
+    expect(replay.outcome).toBe('admitted');
+    expect(await getPassVisits(issued)).toHaveLength(1);
+    expect(await gate.waitForPushes(gate.resident, entry.id)).toHaveLength(1);
+    expect(await gate.getAlertProblems(entry.id)).toBeUndefined();
+  });
+
+  test('returns the missed exit again on a replay', async () => {
+    const issuedPass = await gate.addPass({ type: 'permanent' });
+    await gate.addVisit(gate.guard, { issuedPass });
+    const entry = createVisitEntry(issuedPass);
+    const { events, visits } = await gate.recordEntry(entry);
+
+    expect(await gate.recordEntry(entry)).toMatchObject({ events, visits });
+  });
+
+  test('refuses the visit id of another site', async () => {
+    const otherGate = await createGateFixture();
+    const { id } = await otherGate.addVisit(otherGate.guard);
+
+    await expect(gate.recordEntry(gate.createWalkInEntry({ id }))).rejects.toMatchObject({
+      code: 'functions/already-exists',
+    });
+  });
+});
+
+describe('the arrival push', () => {
+  test('names the visitor to the residents of the unit', async () => {
+    const { entryAt, id } = await gate.addVisit(gate.guard);
+
+    const [{ payload }] = await gate.waitForPushes(gate.resident, id);
+
+    expect(payload).toEqual({
+      entryAt,
+      kind: 'visitor_arrival',
+      unitLabel: 'A-101',
+      visitId: id,
+      visitorName: 'Laura Mendez',
+    });
+  });
+
+  test('omits a disabled resident', async () => {
+    const formerResident = await gate.addResident();
+    const unit = await gate.addUnit('C-1', { residents: [formerResident, gate.resident] });
+    await gate.disableUser(formerResident);
+
+    const { id } = await gate.addVisit(gate.guard, { unitId: unit.id });
+
+    expect(await gate.waitForPushes(gate.resident, id)).toMatchObject([
+      { userIds: [gate.resident.id] },
+    ]);
+  });
+
+  test('does not fail the admission when the gateway throws', async () => {
+    const resident = await gate.addResident();
+    const unit = await gate.addUnit('C-2', { residents: [resident] });
+    await gate.failPushesTo(resident, 'throw');
+    const entry = createVisitEntry(await gate.addPass({ unitId: unit.id }));
+
+    const result = await gate.requestEntry(entry);
+
+    expect(result.outcome).toBe('admitted');
+    expect(await gate.waitForPushes(resident, entry.id)).toMatchObject([{ deliveredUserIds: [] }]);
+  });
+});
