@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { toCanvas } from 'qrcode';
+
+const PICTURED_CODE = 'v1.pictured-pass.pictured-site.only-the-panel-scans-codes-in-the-preview';
+
+function drawQrCode(canvas: HTMLCanvasElement | null): void {
+  if (canvas) {
+    void toCanvas(canvas, PICTURED_CODE, { margin: 2, scale: 8 });
+  }
+}
+
+/** What the camera sees: a pass held up in the dark. */
+export function CameraView({ isTorchOn }: { isTorchOn: boolean }): ReactElement {
+  return (
+    <div className="camera-view" data-torch={isTorchOn}>
+      <canvas ref={drawQrCode} />
+    </div>
+  );
+}

@@ -1,0 +1,62 @@
+import path from 'node:path';
+
+import { createI18n } from '@/assets/locales';
+
+import type { BrowserPreview } from '../browser/startBrowserPreview';
+import type { AdminConnection } from '../emulators/connectAdminSdk';
+import type { Feature } from './features';
+import type { Variant } from './variants';
+
+import { createOtherUsers } from '../browser/createOtherUsers';
+import { seedCommunity } from '../seed/seedCommunity';
+import { writeContactSheets } from './writeContactSheets';
+
+const OUTPUT_DIRECTORY = 'build/screenshots';
+
+export interface CaptureResult {
+  /** One message per failed scenario or uncaught page error. */
+  failures: string[];
+  sheetPaths: string[];
+}
+
+/** Runs every scenario of `feature`. A failed scenario leaves a `FAILED` screenshot. */
+export async function captureFeature(
+  { admin, preview }: { admin: AdminConnection; preview: BrowserPreview },
+  feature: Feature,
+  variant: Variant,
+): Promise<CaptureResult> {
+  const failures: string[] = [];
+  const screenshotPaths: string[] = [];
+  const { t } = createI18n(variant.language);
+
+  for (const [scenarioName, scenario] of Object.entries(feature.scenarios)) {
+    const label = `${feature.name}/${scenarioName} in ${variant.name}`;
+    const community = await seedCommunity(admin, { ...scenario.seedOptions, isUnique: true });
+    const otherUsers = createOtherUsers(community);
+    const phone = await preview.openPhone(variant);
+
+    async function capture(name: string): Promise<void> {
+      const fileName = `${scenarioName}-${name}.png`;
+      const screenshotPath = path.join(OUTPUT_DIRECTORY, variant.name, feature.name, fileName);
+      await phone.takeScreenshot(screenshotPath);
+      screenshotPaths.push(screenshotPath);
+    }
+
+    try {
+      await scenario.run({ admin, capture, community, otherUsers, page: phone.page, phone, t });
+    } catch (error) {
+      failures.push(`${label}: ${error instanceof Error ? error.stack : error}`);
+      await capture('FAILED');
+    } finally {
+      failures.push(...phone.pageErrors.map((error) => `${label}: uncaught ${error.stack}`));
+      await phone.close();
+    }
+  }
+
+  const sheetPaths = await writeContactSheets(preview.browser, {
+    outputPrefix: path.join(OUTPUT_DIRECTORY, 'sheets', `${feature.name}-${variant.name}`),
+    screenshotPaths,
+    screenWidth: variant.viewport.width,
+  });
+  return { failures, sheetPaths };
+}

@@ -1,0 +1,63 @@
+import { Command, Option } from 'commander';
+
+import type { Feature } from '../screenshots/features';
+import type { Variant } from '../screenshots/variants';
+
+import { startBrowserPreview } from '../browser/startBrowserPreview';
+import { connectAdminSdk } from '../emulators/connectAdminSdk';
+import { startEmulators } from '../emulators/startEmulators';
+import { captureFeature } from '../screenshots/captureFeature';
+import { getFeatureNames, loadFeature } from '../screenshots/features';
+import { VARIANTS } from '../screenshots/variants';
+
+interface Options {
+  reuseEmulators?: boolean;
+  variant?: string[];
+}
+
+async function captureFeatures(features: Feature[], variants: Variant[]): Promise<void> {
+  const preview = await startBrowserPreview();
+  const admin = connectAdminSdk();
+  try {
+    for (const variant of variants) {
+      for (const feature of features) {
+        const { failures, sheetPaths } = await captureFeature({ admin, preview }, feature, variant);
+        sheetPaths.forEach((sheetPath) => console.log(sheetPath));
+        for (const failure of failures) {
+          console.error(failure);
+          process.exitCode = 1;
+        }
+      }
+    }
+  } finally {
+    await preview.close();
+    await admin.close();
+  }
+}
+
+async function takeScreenshots(selectors: string[], options: Options): Promise<void> {
+  const features = await Promise.all(
+    (selectors.length > 0 ? selectors : getFeatureNames()).map(loadFeature),
+  );
+  const variants = VARIANTS.filter(({ name }) => options.variant?.includes(name) ?? true);
+  const emulators = options.reuseEmulators ? undefined : await startEmulators();
+  try {
+    await captureFeatures(features, variants);
+  } finally {
+    await emulators?.stop();
+  }
+}
+
+new Command('npm run screenshots --')
+  .description('Writes screenshots and contact sheets of the app to build/screenshots/.')
+  .argument('[scenarios...]', '<feature> or <feature>/<scenario> (default: all)')
+  .addOption(
+    new Option('--variant <names...>', '(default: all)').choices(VARIANTS.map(({ name }) => name)),
+  )
+  .option('--reuse-emulators', 'use the running emulators instead of starting them')
+  .action(takeScreenshots)
+  .parseAsync()
+  .catch((error: Error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+  });
