@@ -1,120 +1,68 @@
-import type { Options } from 'csv-parse/sync';
-
-import { parse } from 'csv-parse/sync';
-
 import type { UnitRow } from '../operations/importUnits';
 import type { Header } from './header';
+import type { TableRow } from './parseTable';
 
 import { getErrorMessage } from '../getErrorMessage';
-import { normalizeText } from '../operations/fields';
 import { getUnitKey } from '../operations/unitIds';
-import { isHeaderRow, parseHeader } from './header';
+import { parseHeader } from './header';
+import { parseTable } from './parseTable';
 import { parseUnitRow } from './parseUnitRow';
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_ROW = 50;
 const MAX_REPORTED_ROWS = 20;
-/** A decoder substitutes U+FFFD for invalid bytes; U+0000 comes from UTF-16 read as UTF-8. */
-const UNDECODABLE_PATTERN = /[\uFFFD\0]/;
-
-const CSV_OPTIONS: Options = {
-  ltrim: true,
-  record_delimiter: ['\r\n', '\n', '\r'],
-  relax_column_count: true,
-  relax_quotes: true,
-};
 
 export interface UnitFile {
   ignoredColumns: string[];
   rows: UnitRow[];
 }
 
-/** Validates the whole of `text`. Row numbers in errors are those that a spreadsheet shows. */
+/** Validates the whole of `text`. An error names the row and the cause. */
 export function parseUnitCsv(text: string): UnitFile {
-  verifyDecoding(text);
-  const table = parseTable(text);
-  const headerIndex = table.findIndex(isHeaderRow);
-  let header: Header;
+  const [headerRow, ...otherRows] = parseTable(text);
+  // Printed reports repeat the header on each page.
+  const dataRows = otherRows.filter(({ cells }) => cells.join() !== headerRow?.cells.join());
+  if (!headerRow || dataRows.length === 0) {
+    throw new Error(`row ${headerRow?.rowNumber}: the header has no units below it`);
+  }
+  const header = parseHeaderRow(headerRow);
+  return { ignoredColumns: header.ignoredColumns, rows: parseDataRows(dataRows, header) };
+}
+
+function parseHeaderRow({ cells, rowNumber }: TableRow): Header {
   try {
-    header = parseHeader(table[headerIndex] ?? []);
+    return parseHeader(cells);
   } catch (error) {
-    throw new Error(formatRowError(headerIndex, error), { cause: error });
-  }
-  const rows = parseRows(table, headerIndex, header);
-  if (rows.length === 0) {
-    throw new Error(`row ${headerIndex + 1}: the header has no units below it`);
-  }
-  return { ignoredColumns: header.ignoredColumns, rows };
-}
-
-function verifyDecoding(text: string): void {
-  const lineIndex = text.split(/\r\n?|\n/).findIndex((line) => UNDECODABLE_PATTERN.test(line));
-  if (lineIndex >= 0) {
-    throw new Error(
-      `line ${lineIndex + 1}: the text cannot be decoded; save the file as "CSV UTF-8", ` +
-        'or pass its encoding, such as --encoding windows-1252',
-    );
+    throw new Error(formatRowError(rowNumber, error));
   }
 }
 
-/** The header decides the delimiter, because data cells often contain the other candidates. */
-function parseTable(text: string): string[][] {
-  const delimiter = DELIMITERS.find((candidate) =>
-    parse(text, {
-      ...CSV_OPTIONS,
-      delimiter: candidate,
-      skip_records_with_error: true,
-      to_line: MAX_HEADER_ROW,
-    }).some(isHeaderRow),
-  );
-  if (!delimiter) {
-    throw new Error(
-      `rows 1 to ${MAX_HEADER_ROW} have no header with the columns unit, resident emails and phone`,
-    );
-  }
-  let rowCount = 0;
-  const normalizeRow = (cells: string[]): string[] => {
-    rowCount += 1;
-    return cells.map(normalizeText);
-  };
-  try {
-    return parse(text, { ...CSV_OPTIONS, delimiter, on_record: normalizeRow });
-  } catch (error) {
-    throw new Error(formatRowError(rowCount, error), { cause: error });
-  }
-}
-
-function parseRows(table: string[][], headerIndex: number, header: Header): UnitRow[] {
-  const rows: UnitRow[] = [];
+function parseDataRows(dataRows: TableRow[], header: Header): UnitRow[] {
+  const units: UnitRow[] = [];
   const errors: string[] = [];
-  const indexesByKey = new Map<string, number>();
-  const headerText = table[headerIndex]?.join();
-  table.forEach((cells, index) => {
-    // Printed reports repeat the header on each page.
-    if (index <= headerIndex || !cells.some(Boolean) || cells.join() === headerText) {
-      return;
-    }
+  const rowNumbersByKey = new Map<string, number>();
+  for (const { cells, rowNumber } of dataRows) {
     try {
-      const row = parseUnitRow(cells, header);
-      const earlierIndex = indexesByKey.get(getUnitKey(row.label));
-      if (earlierIndex !== undefined) {
+      const unit = parseUnitRow(cells, header);
+      const key = getUnitKey(unit.label);
+      if (rowNumbersByKey.has(key)) {
         throw new Error(
-          `unit "${row.label}" repeats row ${earlierIndex + 1}; use one row per unit`,
+          `unit "${unit.label}" repeats row ${rowNumbersByKey.get(key)}; merge the rows`,
         );
       }
-      indexesByKey.set(getUnitKey(row.label), index);
-      rows.push(row);
+      rowNumbersByKey.set(key, rowNumber);
+      units.push(unit);
     } catch (error) {
-      errors.push(formatRowError(index, error));
+      errors.push(formatRowError(rowNumber, error));
     }
-  });
-  if (errors.length > 0) {
-    const summary = `nothing was written; invalid rows: ${errors.length}`;
-    throw new Error([summary, ...errors.slice(0, MAX_REPORTED_ROWS)].join('\n  '));
+    if (errors.length === MAX_REPORTED_ROWS) {
+      break;
+    }
   }
-  return rows;
+  if (errors.length > 0) {
+    throw new Error(['nothing was written, because of these rows:', ...errors].join('\n  '));
+  }
+  return units;
 }
 
-function formatRowError(rowIndex: number, error: unknown): string {
-  return `row ${rowIndex + 1}: ${getErrorMessage(error)}`;
+function formatRowError(rowNumber: number, error: unknown): string {
+  return `row ${rowNumber}: ${getErrorMessage(error)}`;
 }
