@@ -15,7 +15,7 @@ interface PhotoResponse {
   status: number;
 }
 
-/** Serves the URLs of the fake photo storage, with the statuses and error codes of Cloud Storage. */
+/** Serves the URLs of the fake photo storage, with the error statuses of Cloud Storage. */
 export const servePhoto = onRequest({ cors: true }, async (request, response) => {
   const { body, status } = await handlePhotoRequest(request);
   response
