@@ -5,10 +5,11 @@ import type { Device } from '../types';
 const sensor = new ReactNativeBiometrics({ allowDeviceCredentials: true });
 
 export const biometrics: Device['biometrics'] = {
-  async authenticate({ cancelLabel, promptMessage }) {
+  async authenticate({ cancelLabel, fallbackLabel, promptMessage }) {
     try {
       const { success } = await sensor.simplePrompt({
         cancelButtonText: cancelLabel,
+        fallbackPromptMessage: fallbackLabel,
         promptMessage,
       });
       return success ? 'success' : 'cancelled';

@@ -21,6 +21,18 @@ it.each([
   expect(await biometrics.authenticate(LABELS)).toBe(expectedOutcome);
 });
 
+it('passes the translated labels to the prompt', async () => {
+  mockSimplePrompt.mockResolvedValue({ success: true });
+
+  await biometrics.authenticate({ ...LABELS, fallbackLabel: 'Usar código' });
+
+  expect(mockSimplePrompt).toHaveBeenLastCalledWith({
+    cancelButtonText: 'Cancel',
+    fallbackPromptMessage: 'Usar código',
+    promptMessage: 'Unlock Gatelight',
+  });
+});
+
 it('resolves to failed after a lockout', async () => {
   mockSimplePrompt.mockRejectedValue(new Error('Too many attempts'));
 
