@@ -15,7 +15,9 @@ export function forwardGrpcStream(
   stream: ServerHttp2Stream,
   headers: IncomingHttpHeaders,
 ): void {
-  const resetStream = (): void => stream.destroy(new Error('stream reset by the fault proxy'));
+  const resetStream = (): void => {
+    stream.destroy(new Error('stream reset by the fault proxy'));
+  };
   const canRelay = (): boolean => conditions.getMode() === 'online' && !stream.destroyed;
 
   stream.on('error', resetStream).once('close', conditions.subscribeToReset(resetStream));
