@@ -33,40 +33,34 @@ service cloud.firestore {
     }
 
     function isStaff() {
-      return isStaffAccount()
-        && isSessionActive();
+      return isStaffAccount() && isSessionActive();
     }
 
     // The outbox keeps sending for 24 hours after the session expires.
     function isStaffWithinGrace() {
-      return isStaffAccount()
-        && request.time < getSessionExpiry() + duration.value(24, 'h');
+      return isStaffAccount() && request.time < getSessionExpiry() + duration.value(24, 'h');
     }
 
     // Reads
 
     function canReadSite(siteId) {
-      return isStaff()
-        && siteId == request.auth.token.siteId;
+      return isStaff() && siteId == request.auth.token.siteId;
     }
 
     // The app reads a record back after a refused create, and listens to its panic alert before
     // the document exists.
     function canReadBack(ownerField) {
-      return isStaffWithinGrace()
-        && (resource == null || isOwnRecord(resource.data, ownerField));
+      return isStaffWithinGrace() && (resource == null || isOwnRecord(resource.data, ownerField));
     }
 
     // Field values
 
     function isText(value, maxLength) {
-      return value is string
-        && value.size() <= maxLength;
+      return value is string && value.size() <= maxLength;
     }
 
     function isCount(value) {
-      return value is int
-        && value >= 0;
+      return value is int && value >= 0;
     }
 
     function isDocumentId(value) {
@@ -94,15 +88,11 @@ service cloud.firestore {
 
     // Rules cannot iterate, so the total is bounded: 600 tokens of at most 24 UTF-16 code units.
     function areSearchTokens(tokens) {
-      return tokens.size() <= 600
-        && tokens.join('').size() <= 600 * 24;
+      return tokens.size() <= 600 && tokens.join('').size() <= 600 * 24;
     }
 
     function areCoordinates(lat, lng) {
-      return lat >= -90
-        && lat <= 90
-        && lng >= -180
-        && lng <= 180;
+      return lat >= -90 && lat <= 90 && lng >= -180 && lng <= 180;
     }
 
     function hasValidLocation(data) {
@@ -114,8 +104,7 @@ service cloud.firestore {
     // and is not compared with the user document: a rename must not refuse a queued record.
 
     function isOwnRecord(data, ownerField) {
-      return data[ownerField] == request.auth.uid
-        && data.siteId == request.auth.token.siteId;
+      return data[ownerField] == request.auth.uid && data.siteId == request.auth.token.siteId;
     }
 
     // A plain uuid cannot occupy the server's event ids, <visitId>-entry and <visitId>-exit.
@@ -267,8 +256,7 @@ service cloud.firestore {
     }
 
     match /supervisorAlerts/{alertId} {
-      allow read: if canReadSite(resource.data.siteId)
-        && hasSupervisorRights();
+      allow read: if canReadSite(resource.data.siteId) && hasSupervisorRights();
     }
 
     match /triggerLeases/{leaseId} {
@@ -281,18 +269,15 @@ service cloud.firestore {
 
     match /users/{userId} {
       function isOwnStaffDocument() {
-        return userId == request.auth.uid
-          && hasStaffRole();
+        return userId == request.auth.uid && hasStaffRole();
       }
 
       function canSetPushToken(pushToken) {
-        return isStaff()
-          && isText(pushToken, 4096);
+        return isStaff() && isText(pushToken, 4096);
       }
 
       // A disabled or moved account reads its document so that the app can say why access ended.
-      allow get: if isOwnStaffDocument()
-        && isSessionActive();
+      allow get: if isOwnStaffDocument() && isSessionActive();
 
       // Removal needs no active session: sign-out must stop pushes to a shared phone after expiry.
       allow update: if isOwnStaffDocument()

@@ -41,7 +41,7 @@ async function getCallDecision(user, name, request) {
   }
 }
 
-/** Returns `[field, request]` for each field of `request`, at any depth, that has an invalid value. */
+/** Returns `[field, request]` with one field made invalid, for each field at any depth. */
 function createInvalidRequests(request, getInvalidValue) {
   return Object.entries(request).flatMap(([field, value]) => {
     const variants =

@@ -54,6 +54,11 @@ export async function createClient(account: Account | null, userFields = {}) {
   const { disabled = false, sessionAgeMs = 0, ...claims } = account;
   const user = { authId: userId, disabled, displayName: 'Ana Ruiz', id: userId, ...claims };
   await seedDocument(`users/${userId}`, { ...user, ...userFields });
+  return connectClient(userId, claims, sessionAgeMs);
+}
+
+/** Returns a client with a token for `userId`, whether or not that user has a document. */
+export function connectClient(userId: string, claims: object, sessionAgeMs = 0) {
   const context = environment.authenticatedContext(userId, {
     ...claims,
     auth_time: Math.floor((Date.now() - sessionAgeMs) / 1000),

@@ -1,7 +1,14 @@
 import { deleteField, doc, updateDoc } from 'firebase/firestore';
 
-import { IDENTITIES, OTHER_SITE_ID } from './identities';
-import { createClient, getDecision, readDocument, setUpRulesEnvironment } from './rulesEnvironment';
+import { IDENTITIES, OTHER_SITE_ID, SITE_ID } from './identities';
+import {
+  connectClient,
+  createClient,
+  getDecision,
+  readDocument,
+  setUpRulesEnvironment,
+  writeDocument,
+} from './rulesEnvironment';
 
 const ACCOUNTS = { ...IDENTITIES, moved: IDENTITIES.guard };
 const MAX_PUSH_TOKEN_LENGTH = 4096;
@@ -71,5 +78,20 @@ describe('an update of a user document', () => {
     const { userId } = await createClient(IDENTITIES.supervisor, { pushToken: 'token' });
 
     expect(await getUpdateDecision(guard, { pushToken: deleteField() }, userId)).toBe('denied');
+  });
+});
+
+describe('an account with staff claims and no user document', () => {
+  it('cannot create its user document', async () => {
+    const client = connectClient('new-user', IDENTITIES.admin);
+    const user = { ...IDENTITIES.admin, disabled: false, id: client.userId };
+
+    expect(await getDecision(writeDocument(client, `users/${client.userId}`, user))).toBe('denied');
+  });
+
+  it('cannot read its site', async () => {
+    const client = connectClient('deleted-user', IDENTITIES.admin);
+
+    expect(await getDecision(readDocument(client, `sites/${SITE_ID}`))).toBe('denied');
   });
 });
