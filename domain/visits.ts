@@ -6,7 +6,11 @@ import { DEFAULT_MAX_VISIT_HOURS, HOUR_MS } from './limits';
 // The server stores what these functions return, and the app shows the same values while an entry
 // or exit is in the outbox. Event ids derive from the visit id, so the two merge by id.
 
-export function createVisit(entry: VisitEntry, guard: StaffMember, pass?: Pass): Visit {
+export function createVisit(
+  entry: VisitEntry,
+  guard: StaffMember,
+  pass?: Pick<Pass, 'type' | 'validTo'>,
+): Visit {
   const { approvalRequestId, code, ...visitFields } = entry;
   return {
     ...visitFields,
@@ -67,6 +71,10 @@ export function createEntryEvent(visit: Visit): AccessEvent {
   };
 }
 
+export function getExitEventId(visitId: string): string {
+  return `${visitId}-exit`;
+}
+
 export function createExitEvent(visit: Visit): AccessEvent {
   const { exitAt, exitGuardId, exitGuardName } = visit;
   if (exitAt === undefined || exitGuardId === undefined || exitGuardName === undefined) {
@@ -77,7 +85,7 @@ export function createExitEvent(visit: Visit): AccessEvent {
     at: exitAt,
     guardId: exitGuardId,
     guardName: exitGuardName,
-    id: `${visit.id}-exit`,
+    id: getExitEventId(visit.id),
     missedExit: visit.missedExit,
     movement: 'exit',
     note: visit.exitNote,

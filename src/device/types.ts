@@ -57,6 +57,8 @@ export interface Device {
     /** Falls back to the phone's passcode. `failed` includes a lockout. Never rejects. */
     authenticate(labels: {
       cancelLabel: string;
+      /** The label of the passcode button on iOS. */
+      fallbackLabel?: string;
       promptMessage: string;
     }): Promise<'cancelled' | 'failed' | 'success'>;
     /** Never rejects. */

@@ -1,0 +1,92 @@
+import type { OutboxError, OutboxItem } from '@/store';
+
+export interface QueueOptions {
+  /** Resolves to null when the server holds the item. Never rejects. */
+  attemptItem(item: OutboxItem): Promise<OutboxError | null>;
+  /** The next item to send; `delayedIds` are the items that wait for their retry. */
+  getNextItem(delayedIds: ReadonlySet<string>): OutboxItem | undefined;
+  getRetryDelayMs(attemptCount: number): number;
+  onError(item: OutboxItem, error: OutboxError): void;
+  /** `retryNow` abandons an attempt that has lasted this long. */
+  stallTimeoutMs: number;
+}
+
+export interface Queue {
+  /** Sends the items that are ready, unless an attempt is in progress. */
+  resume(): void;
+  /** Skips every retry delay. */
+  retryNow(): void;
+  stop(): void;
+}
+
+interface Attempt {
+  /** Set when the connection came back during the attempt, so that a failure has no delay. */
+  shouldRetryAtOnce: boolean;
+  startedAt: number;
+}
+
+/** Sends one item at a time. */
+export function createQueue(options: QueueOptions): Queue {
+  const retryTimers = new Map<string, ReturnType<typeof setTimeout>>();
+  let currentAttempt: Attempt | null = null;
+  let isStopped = false;
+
+  function scheduleRetry({ attempts, id }: OutboxItem): void {
+    const timer = setTimeout(
+      () => {
+        retryTimers.delete(id);
+        resume();
+      },
+      options.getRetryDelayMs(attempts + 1),
+    );
+    retryTimers.set(id, timer);
+  }
+
+  function clearRetryTimers(): void {
+    retryTimers.forEach((timer) => clearTimeout(timer));
+    retryTimers.clear();
+  }
+
+  async function runAttempt(item: OutboxItem): Promise<void> {
+    const attempt = { shouldRetryAtOnce: false, startedAt: Date.now() };
+    currentAttempt = attempt;
+    const error = await options.attemptItem(item);
+    if (currentAttempt === attempt) {
+      if (error) {
+        options.onError(item, error);
+        if (!attempt.shouldRetryAtOnce) {
+          scheduleRetry(item);
+        }
+      }
+      currentAttempt = null;
+    }
+    resume();
+  }
+
+  function resume(): void {
+    const item =
+      isStopped || currentAttempt ? undefined : options.getNextItem(new Set(retryTimers.keys()));
+    if (item) {
+      void runAttempt(item);
+    }
+  }
+
+  return {
+    resume,
+    retryNow() {
+      clearRetryTimers();
+      if (currentAttempt && Date.now() - currentAttempt.startedAt >= options.stallTimeoutMs) {
+        // Safe: the server deduplicates the item if the abandoned attempt arrives after all.
+        currentAttempt = null;
+      } else if (currentAttempt) {
+        currentAttempt.shouldRetryAtOnce = true;
+      }
+      resume();
+    },
+    stop() {
+      isStopped = true;
+      currentAttempt = null;
+      clearRetryTimers();
+    },
+  };
+}

@@ -1,0 +1,94 @@
+import type { FirebaseClient } from '@/data/firebase/types';
+import type { AppStore, OutboxItem } from '@/store';
+import type { AdmissionResult } from '@domain';
+
+import { createOwnedDocument } from '@/data/services/ownedDocuments';
+import { uploadPhoto } from '@/data/services/photos';
+import { cacheMissingRecords, cachePasses, cacheRecords, updateStatus } from '@/store';
+import { createExitEvent, createSearchTokens } from '@domain';
+
+import type { PhotoStore } from '../createPhotoStore';
+import type { ServerConnection } from '../createServerConnection';
+import type { SiteClock } from '../createSiteClock';
+
+// Shorter than the 10 s between panic retries.
+const PANIC_TIMEOUT_MS = 8000;
+
+export interface SenderServices {
+  clock: SiteClock;
+  firebase: FirebaseClient;
+  photos: PhotoStore;
+  server: ServerConnection;
+  store: AppStore;
+}
+
+export class PhotoMissingError extends Error {}
+
+export function cacheAdmissionResult(store: AppStore, result: AdmissionResult): void {
+  if (result.pass) {
+    store.dispatch(cachePasses([result.pass]));
+  }
+  if (result.outcome === 'admitted') {
+    store.dispatch(cacheRecords({ accessEvents: result.events, visits: result.visits }));
+  }
+}
+
+/** Sends `item`, and resolves to the function that adds its result to the cached server state. */
+export async function sendOutboxItem(
+  services: SenderServices,
+  item: OutboxItem,
+): Promise<() => void> {
+  const { clock, firebase, server, store } = services;
+  switch (item.kind) {
+    case 'denial': {
+      // The rules cannot clamp a time from a phone whose clock was ahead, as the functions do.
+      const event = { ...item.payload, at: Math.min(item.payload.at, clock.getNowMs()) };
+      await createOwnedDocument(firebase, 'accessEvents', {
+        ...event,
+        searchTokens: createSearchTokens(event),
+      });
+      return () => store.dispatch(cacheMissingRecords({ accessEvents: [event] }));
+    }
+    case 'entry': {
+      const result = await server.call('admitVisit', { entry: item.payload.entry, mode: 'record' });
+      return () => cacheAdmissionResult(store, result);
+    }
+    case 'exit': {
+      const { outcome, visit } = await server.call('closeVisit', item.payload.exit);
+      return () => {
+        store.dispatch(cacheRecords({ accessEvents: [createExitEvent(visit)], visits: [visit] }));
+        if (outcome === 'already_exited') {
+          store.dispatch(updateStatus({ doubleExitVisit: visit }));
+        }
+      };
+    }
+    case 'handover':
+      await createOwnedDocument(firebase, 'handoverNotes', item.payload);
+      return () => store.dispatch(cacheMissingRecords({ handoverNotes: [item.payload] }));
+    case 'incident':
+      await createOwnedDocument(firebase, 'incidents', item.payload);
+      return () => store.dispatch(cacheMissingRecords({ incidents: [item.payload] }));
+    case 'panic':
+      await createOwnedDocument(firebase, 'panicAlerts', item.payload, PANIC_TIMEOUT_MS);
+      return () => store.dispatch(cacheMissingRecords({ panicAlerts: [item.payload] }));
+    case 'photo':
+      await sendPhoto(services, item);
+      return () => void services.photos.deletePhoto(item.payload.photoKey);
+  }
+}
+
+async function sendPhoto(
+  { photos, server }: SenderServices,
+  { createdAt, payload }: OutboxItem<'photo'>,
+): Promise<void> {
+  const { photoKey } = payload;
+  const target = await server.call('createPhotoUploadUrl', { photoKey, takenAt: createdAt });
+  if (target.outcome === 'already_exists') {
+    return;
+  }
+  const jpegBase64 = await photos.readPhoto(photoKey);
+  if (jpegBase64 === null) {
+    throw new PhotoMissingError(`no local file for photoKey ${photoKey}`);
+  }
+  await uploadPhoto(target, jpegBase64);
+}

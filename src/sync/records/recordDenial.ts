@@ -1,0 +1,43 @@
+import type { AccessEvent, DenialReason } from '@domain';
+
+import { createOutboxItem, requireSessionUser } from '@/store';
+
+import type { Services } from '../types';
+
+import { createPhotoItems } from './createPhotoItems';
+
+/** `id` is a uuid; recording the same id again has no effect on the server. */
+export type Denial = Pick<
+  AccessEvent,
+  | 'companions'
+  | 'id'
+  | 'note'
+  | 'passId'
+  | 'passType'
+  | 'photoKey'
+  | 'plate'
+  | 'unitId'
+  | 'unitLabel'
+  | 'verifiedOffline'
+  | 'visitorName'
+> & { reason: DenialReason };
+
+/** Resolves when the event is on disk. Rejects, and records nothing, when storage fails. */
+export function recordDenial({ clock, outbox, store }: Services, denial: Denial): Promise<void> {
+  const { displayName, siteId, userId } = requireSessionUser(store.getState());
+  const event: AccessEvent = {
+    ...denial,
+    at: clock.getNowMs(),
+    guardId: userId,
+    guardName: displayName,
+    movement: 'denied',
+    siteId,
+  };
+  const item = createOutboxItem({
+    createdAt: event.at,
+    id: event.id,
+    kind: 'denial',
+    payload: event,
+  });
+  return outbox.enqueue([item, ...createPhotoItems(item, [event.photoKey])]);
+}

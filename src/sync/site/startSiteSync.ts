@@ -1,0 +1,86 @@
+import type { SessionUser } from '@/store';
+
+import { reconnectListeners } from '@/data/services/queries';
+import { updateStatus } from '@/store';
+import { MINUTE_MS } from '@domain';
+
+import type { Services } from '../types';
+import type { SupervisedSource } from './superviseSource';
+import type { SyncSource } from './syncSource';
+
+import { downloadPasses, downloadUnits } from './downloadChanges';
+import { mirrorAccount, mirrorSite } from './mirrorAccount';
+import { mirrorCollections } from './mirrorCollections';
+import { pruneCache } from './pruneCache';
+import { superviseSource } from './superviseSource';
+
+const REFRESH_INTERVAL_MS = 5 * MINUTE_MS;
+const PROBE_INTERVAL_MS = 10_000;
+
+export interface SiteSync {
+  /** Reconnects without the SDK's backoff, and downloads what changed. */
+  reconnect(): void;
+  stop(): void;
+}
+
+/** Keeps the cache in step with the server for one signed-in user. */
+export function startSiteSync(services: Services, user: SessionUser): SiteSync {
+  const { firebase, server, store } = services;
+  let isStopped = false;
+
+  function startSource(source: SyncSource): SupervisedSource {
+    return superviseSource(source, () => {
+      store.dispatch(updateStatus({ isCaughtUp: sources.every(({ isCurrent }) => isCurrent()) }));
+    });
+  }
+
+  const downloads = [downloadPasses(services, user), downloadUnits(services, user)].map(
+    startSource,
+  );
+  const listeners = [
+    mirrorSite(services, user),
+    mirrorAccount(services, user),
+    ...mirrorCollections(services, user),
+  ].map(startSource);
+  const sources = [...downloads, ...listeners];
+
+  async function refresh(): Promise<void> {
+    // The download cursor advances to the server time of this probe.
+    await server.probe();
+    if (!isStopped) {
+      pruneCache(store);
+      // A download that is not current is still in progress, and would lose its pages.
+      downloads.filter(({ isCurrent }) => isCurrent()).forEach(({ restart }) => restart());
+    }
+  }
+
+  function probeIfBehind(): void {
+    const { isCaughtUp, isServerReachable } = store.getState().status;
+    if (!isCaughtUp || !isServerReachable) {
+      void server.probe();
+    }
+  }
+
+  const timers = [
+    setInterval(() => void refresh(), REFRESH_INTERVAL_MS),
+    setInterval(probeIfBehind, PROBE_INTERVAL_MS),
+  ];
+  void server.probe();
+
+  return {
+    reconnect() {
+      void reconnectListeners(firebase).catch(() => undefined);
+      // Restarting the first download would discard its pages.
+      const isFirstDownload = store.getState().passes.download === null;
+      sources
+        .filter((source) => source.hasFailed() || (downloads.includes(source) && !isFirstDownload))
+        .forEach(({ restart }) => restart());
+    },
+    stop() {
+      isStopped = true;
+      timers.forEach((timer) => clearInterval(timer));
+      sources.forEach(({ stop }) => stop());
+      store.dispatch(updateStatus({ isCaughtUp: false }));
+    },
+  };
+}
