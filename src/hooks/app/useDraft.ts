@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import type { Draft } from '@/store';
+
+import { removeDraft, saveDraft } from '@/store';
+
+import { useRuntime } from './useRuntime';
+
+export interface DraftAccess<Values> {
+  /** Removes the draft and deletes its photos. */
+  discard(): void;
+  read(): Draft<Values> | undefined;
+  /** Removes the draft and keeps its photos, which the outbox now owns. */
+  remove(): void;
+  save(values: Values, photoKeys?: string[]): void;
+}
+
+/** Form input that outlasts process death. Saving does not render the caller again. */
+export function useDraft<Values>(draftKey: string): DraftAccess<Values> {
+  const { photos, store } = useRuntime();
+  return useMemo(() => {
+    const read = (): Draft<Values> | undefined =>
+      store.getState().drafts[draftKey] as Draft<Values> | undefined;
+    const remove = (): void => void store.dispatch(removeDraft(draftKey));
+    return {
+      discard() {
+        read()?.photoKeys.forEach((photoKey) => void photos.deletePhoto(photoKey));
+        remove();
+      },
+      read,
+      remove,
+      save(values, photoKeys = []) {
+        // The store freezes what it holds, and a form library mutates its values.
+        const draft = JSON.parse(JSON.stringify({ photoKeys, values })) as Draft;
+        store.dispatch(saveDraft({ draft, draftKey }));
+      },
+    };
+  }, [draftKey, photos, store]);
+}

@@ -1,0 +1,38 @@
+import { useCallback, useEffect, useState } from 'react';
+
+import type { AppDependencies, Runtime } from '@/sync/types';
+
+import { startRuntime } from '@/sync/startRuntime';
+
+export type Startup = { runtime: Runtime; state: 'ready' } | { state: 'failed' | 'loading' };
+
+export function useRuntimeStartup({ device, firebase, pushGateway }: AppDependencies): {
+  retry: () => void;
+  startup: Startup;
+} {
+  const [attemptCount, setAttemptCount] = useState(0);
+  const [startup, setStartup] = useState<Startup>({ state: 'loading' });
+
+  useEffect(() => {
+    let isMounted = true;
+    let runtime: Runtime | undefined;
+    startRuntime({ device, firebase, pushGateway }).then(
+      (startedRuntime) => {
+        runtime = startedRuntime;
+        return isMounted ? setStartup({ runtime, state: 'ready' }) : runtime.stop();
+      },
+      () => isMounted && setStartup({ state: 'failed' }),
+    );
+    return () => {
+      isMounted = false;
+      runtime?.stop();
+    };
+  }, [attemptCount, device, firebase, pushGateway]);
+
+  const retry = useCallback(() => {
+    setStartup({ state: 'loading' });
+    setAttemptCount((count) => count + 1);
+  }, []);
+
+  return { retry, startup };
+}
