@@ -15,6 +15,7 @@ import {
   verifyPlatformTools,
 } from '../phone/runOnPhone';
 import { seedCommunity } from '../seed/seedCommunity';
+import { reportFailure } from './reportFailure';
 
 const PREVIEW_PORT = 8090;
 
@@ -72,8 +73,8 @@ new Command('npm run dev --')
   .addOption(new Option('--platform <name>', 'also build and launch the app').choices(PLATFORMS))
   .action(startDev)
   .parseAsync()
-  .catch((error: Error) => {
-    console.error(error.message);
+  .catch((error: unknown) => {
+    reportFailure(error);
     // The preview's server would otherwise keep the process alive.
-    process.exit(1);
+    process.exit();
   });

@@ -9,6 +9,7 @@ import { startEmulators } from '../emulators/startEmulators';
 import { captureFeature } from '../screenshots/captureFeature';
 import { getFeatureNames, loadFeature } from '../screenshots/features';
 import { VARIANTS } from '../screenshots/variants';
+import { reportFailure } from './reportFailure';
 
 interface Options {
   reuseEmulators?: boolean;
@@ -57,7 +58,4 @@ new Command('npm run screenshots --')
   .option('--reuse-emulators', 'use the running emulators instead of starting them')
   .action(takeScreenshots)
   .parseAsync()
-  .catch((error: Error) => {
-    console.error(error.message);
-    process.exitCode = 1;
-  });
+  .catch(reportFailure);
