@@ -15,7 +15,8 @@ export type SignInFailure =
   | 'site_changed'
   | 'storage_failed'
   | 'too_many_attempts'
-  | 'wrong_credentials';
+  | 'wrong_credentials'
+  | 'wrong_password';
 
 const FAILURES_BY_ERROR_CODE: Record<string, SignInFailure> = {
   'invalid-credential': 'wrong_credentials',
@@ -45,7 +46,9 @@ export async function signIn(
     }
     return failure;
   } catch (error) {
-    return FAILURES_BY_ERROR_CODE[getErrorCode(error)] ?? 'no_connection';
+    const failure = FAILURES_BY_ERROR_CODE[getErrorCode(error)] ?? 'no_connection';
+    const isEmailKnown = selectSessionUser(services.store.getState()) !== null;
+    return failure === 'wrong_credentials' && isEmailKnown ? 'wrong_password' : failure;
   }
 }
 

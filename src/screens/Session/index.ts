@@ -1,0 +1,4 @@
+export * from './LockScreen';
+export * from './SessionNotices';
+export * from './SignInScreen';
+export * from './SignOutScreen';
