@@ -12,7 +12,7 @@ export async function uploadPhoto(
   const timer = setTimeout(() => controller.abort(), UPLOAD_TIMEOUT_MS);
   try {
     const { ok, status } = await fetch(url, {
-      body: toByteArray(jpegBase64),
+      body: new Uint8Array(toByteArray(jpegBase64)),
       headers,
       method: 'PUT',
       signal: controller.signal as RequestInit['signal'],
