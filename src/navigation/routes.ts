@@ -26,10 +26,11 @@ export type StackRoutes = {
   Lock: undefined;
   /** `passId` is an expected visitor's pass. `unitId` and `visitorName` only fill in the form. */
   ManualEntry: { passId?: string; unitId?: string; visitorName?: string } | undefined;
-  PassResult: { code: string };
+  PassResult: { code: string; isTyped?: boolean };
   PendingItems: undefined;
   PhotoViewer: { photoKey: string };
-  Scanner: { purpose: 'entry' | 'exit' };
+  /** `codeToEdit` opens "Type code" with that text. */
+  Scanner: { codeToEdit?: string; purpose: 'entry' | 'exit' };
   SignIn: undefined;
   SignOut: undefined;
   SupervisorAlert: { alertId: string };
