@@ -28,11 +28,16 @@ export function parseQrPayload(text: string): QrPayload | null {
   return passId && siteId && signature ? { passId, signature, siteId } : null;
 }
 
+/** Uppercases `text`, and removes its whitespace and hyphens. */
+export function normalizeShortCode(text: string): string {
+  return normalizeTypedCode(text).replace(/-/g, '').toUpperCase();
+}
+
 /** Returns the canonical short code, ignoring case, whitespace and hyphens. */
 export function parseShortCode(text: string): string | null {
   if (text.length > MAX_CODE_LENGTH) {
     return null;
   }
-  const shortCode = normalizeTypedCode(text).replace(/-/g, '').toUpperCase();
+  const shortCode = normalizeShortCode(text);
   return SHORT_CODE_PATTERN.test(shortCode) ? shortCode : null;
 }
