@@ -1,1 +1,31 @@
-export const dashboard = {} as const;
+export const dashboard = {
+  actions: {
+    incident: 'Incident',
+    logExit: 'Log Exit',
+    manualEntry: 'Manual Entry',
+    scan: 'Scan',
+    scanHint: "Check a visitor's QR pass",
+  },
+  counters: {
+    activeAlerts: 'Active alerts',
+    entriesToday: 'Entries today',
+    exitsToday: 'Exits today',
+    supervisorAlerts: 'Supervisor alerts',
+    unavailable: 'Not available offline',
+    visitorsInside: 'Visitors inside',
+  },
+  noActivityHint: 'Entries and exits show up here.',
+  noActivityTitle: 'No recent activity',
+  notDownloaded: "This site's data isn't on the phone yet. Connect to download it.",
+  sync: {
+    failed_one: '{{count}} failed',
+    failed_other: '{{count}} failed',
+    hint: 'Opens pending items',
+    needs_password: 'Sync paused',
+    offline: 'Offline',
+    pending_one: '{{count}} pending',
+    pending_other: '{{count}} pending',
+    synced: 'Synced',
+    syncing: 'Syncing',
+  },
+} as const;

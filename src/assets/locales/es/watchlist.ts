@@ -1,4 +1,46 @@
 import type { watchlist as english } from '../en/watchlist';
 import type { Translation } from '../types';
 
-export const watchlist: Translation<typeof english> = {};
+export const watchlist: Translation<typeof english> = {
+  add: {
+    added: 'Añadido a la lista de vigilancia',
+    duplicate: 'Ya está en la lista de vigilancia.',
+    kind: 'Vigilar por',
+    name: 'Nombre completo',
+    nameHint: 'Solo coincide el nombre completo. No importan mayúsculas, acentos ni guiones.',
+    nameRequired: 'Escribe el nombre completo de la persona.',
+    open: 'Añadir a la lista',
+    plate: 'Placa del vehículo',
+    plateHint: 'Solo coincide la placa completa. No importan mayúsculas ni guiones.',
+    plateInvalid: 'Usa de 2 a 10 letras, números o guiones.',
+    reason: 'Motivo',
+    reasonHint: 'Los guardias lo verán en el acceso.',
+    reasonRequired: 'Explica el motivo para que los guardias sepan qué hacer.',
+    submit: 'Añadir',
+  },
+  addedBy: '{{name}} · {{date}}',
+  emptyHint: 'Añade un nombre o una placa y los guardias verán un aviso antes de dar acceso.',
+  emptyTitle: 'No hay nadie en la lista',
+  failures: {
+    refused: 'El servidor rechazó el cambio. Revisa los datos y que seas supervisor.',
+    transient: 'El servidor no respondió. Revisa tu conexión e inténtalo de nuevo.',
+    unauthenticated: 'Vuelve a iniciar sesión para cambiar la lista.',
+  },
+  notDownloadedHint: 'Conéctate para descargarla.',
+  notDownloadedTitle: 'La lista aún no está en el teléfono',
+  offlineMessage: 'Para cambiar la lista necesitas conexión. Los avisos siguen funcionando.',
+  offlineTitle: 'No tienes conexión',
+  remove: {
+    label: 'Quitar {{value}}',
+    message: 'Los guardias ya no verán un aviso para {{value}}.',
+    removed: 'Quitado de la lista de vigilancia',
+    title: '¿Quitar de la lista?',
+  },
+  title: 'Lista de vigilancia',
+  warning: {
+    note: 'Motivo para admitir',
+    noteHint: 'Obligatorio. Se avisará a tu supervisor.',
+    noteRequired: 'Añade una nota para admitir a alguien de la lista de vigilancia.',
+    title: 'En la lista de vigilancia',
+  },
+};

@@ -1,0 +1,3 @@
+export * from './InsideEmptyState';
+export * from './VisitCard';
+export * from './VisitRow';

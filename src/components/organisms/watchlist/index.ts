@@ -1,0 +1,4 @@
+export * from './WatchlistEmptyState';
+export * from './WatchlistOfflineNotice';
+export * from './WatchlistRow';
+export * from './WatchlistWarning';

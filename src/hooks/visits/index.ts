@@ -1,0 +1,3 @@
+export * from './useExitForm';
+export * from './useExitMessages';
+export * from './useInsideList';

@@ -1,0 +1,3 @@
+export * from './useWatchlistForm';
+export * from './useWatchlistMatches';
+export * from './useWatchlistRemoval';

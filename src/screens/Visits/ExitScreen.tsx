@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+
+import LogOut from 'lucide-react-native/icons/log-out';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import { useTranslation } from 'react-i18next';
+
+import type { StackRouteProps } from '@/navigation/routes';
+
+import { ActionBar, Button, FormTextField, StackScreen, StateView } from '@/components';
+import { VisitCard } from '@/components/organisms/visits';
+import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
+import { useExitForm } from '@/hooks/visits';
+import { PhotoThumbnail } from '@/screens/Photos';
+import { selectIsVisitPending, selectSite } from '@/store';
+import { isOverstay, MAX_NOTE_LENGTH } from '@domain';
+
+export function ExitScreen({ navigation, route }: StackRouteProps<'Exit'>): ReactElement {
+  const { visitId } = route.params;
+  const { t } = useTranslation(['visits', 'common']);
+  const { control, exitEvent, submit, visit } = useExitForm(visitId, () =>
+    navigation.popTo('Tabs', { screen: 'Dashboard' }),
+  );
+  const isPending = useStoreSelector((state) => selectIsVisitPending(state, visitId));
+  const site = useStoreSelector(selectSite);
+  const timeFormatter = useTimeFormatter();
+  const nowMs = useNowMs();
+
+  if (!visit) {
+    const state = exitEvent
+      ? {
+          hint: t('exit.exitGuard', {
+            guardName: exitEvent.guardName,
+            visitorName: exitEvent.visitorName,
+          }),
+          icon: LogOut,
+          title: t('exit.alreadyExited', {
+            time: timeFormatter.formatTimestamp(exitEvent.at, nowMs),
+          }),
+        }
+      : { hint: t('exit.unknownHint'), icon: UserSearch, title: t('exit.unknownTitle') };
+    const openInside = (): void => navigation.popTo('Tabs', { screen: 'Inside' });
+    return (
+      <StackScreen onBack={navigation.goBack} title={t('exit.title')}>
+        <StateView {...state} action={{ label: t('exit.backToInside'), onPress: openInside }} />
+      </StackScreen>
+    );
+  }
+
+  return (
+    <StackScreen
+      footer={
+        <ActionBar>
+          <Button icon={LogOut} label={t('exit.confirm')} onPress={submit} />
+        </ActionBar>
+      }
+      onBack={navigation.goBack}
+      title={t('exit.title')}
+    >
+      <VisitCard
+        durationText={timeFormatter.formatDuration(Math.max(0, nowMs - visit.entryAt))}
+        entryTimeText={timeFormatter.formatDateTime(visit.entryAt, nowMs)}
+        isOverstay={isOverstay(visit, site, nowMs)}
+        isPending={isPending}
+        photo={visit.photoKey ? <PhotoThumbnail photoKey={visit.photoKey} size={88} /> : undefined}
+        visit={visit}
+      />
+      <FormTextField
+        control={control}
+        isOptional
+        label={t('exit.note')}
+        multiline
+        name="note"
+        placeholder={t('exit.notePlaceholder')}
+        rules={{
+          validate: (note) =>
+            note.trim().length <= MAX_NOTE_LENGTH ||
+            t('common:fields.tooLong', { max: MAX_NOTE_LENGTH }),
+        }}
+      />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,121 @@
+import type { ListRenderItem } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+
+import { FlashList } from '@shopify/flash-list';
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { TabRouteProps } from '@/navigation/routes';
+import type { Visit } from '@domain';
+
+import {
+  Button,
+  Chip,
+  ChipRow,
+  FLOATING_BUTTON_CLEARANCE,
+  Notice,
+  SearchField,
+  TabScreen,
+} from '@/components';
+import { InsideEmptyState, VisitRow } from '@/components/organisms/visits';
+import { useStoreSelector, useTimeFormatter } from '@/hooks/app';
+import { useInsideList } from '@/hooks/visits';
+import { selectIsOffline, selectPendingRecords } from '@/store';
+import { isOverstay } from '@domain';
+
+export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElement {
+  const { t } = useTranslation(['visits', 'common']);
+  const list = useInsideList();
+  const { insideCount, isLoaded, listedVisits, nowMs, site } = list;
+  const isOffline = useStoreSelector(selectIsOffline);
+  const pendingVisits = useStoreSelector(selectPendingRecords).visits;
+  const timeFormatter = useTimeFormatter();
+
+  const openExit = useCallback(
+    (visitId: string) => navigation.navigate('Exit', { visitId }),
+    [navigation],
+  );
+
+  const renderVisit: ListRenderItem<Visit> = ({ index, item: visit }) => (
+    <VisitRow
+      durationText={timeFormatter.formatDuration(Math.max(0, nowMs - visit.entryAt))}
+      isFirst={index === 0}
+      isLast={index === listedVisits.length - 1}
+      isOverstay={isOverstay(visit, site, nowMs)}
+      isPending={pendingVisits.has(visit.id)}
+      onPress={openExit}
+      visit={visit}
+    />
+  );
+
+  function clearFilters(): void {
+    list.setQuery('');
+    list.setIsOverstayOnly(false);
+  }
+
+  return (
+    <TabScreen
+      count={isLoaded ? insideCount : undefined}
+      headerAction={
+        <Button
+          icon={ScanLine}
+          label={t('inside.scanToExit')}
+          onPress={() => navigation.navigate('Scanner', { purpose: 'exit' })}
+          size="compact"
+          variant="outline"
+        />
+      }
+      isScrollable={false}
+      title={t('common:tabs.inside')}
+    >
+      <SearchField
+        onChangeText={list.setQuery}
+        placeholder={t('inside.search')}
+        value={list.query}
+      />
+      {list.overstayCount > 0 && (
+        <ChipRow>
+          <Chip
+            isSelected={!list.isOverstayOnly}
+            label={t('inside.all')}
+            onPress={() => list.setIsOverstayOnly(false)}
+            role="radio"
+          />
+          <Chip
+            icon={ClockAlert}
+            isSelected={list.isOverstayOnly}
+            label={t('inside.overstayFilter', { total: list.overstayCount })}
+            onPress={() => list.setIsOverstayOnly(true)}
+            role="radio"
+          />
+        </ChipRow>
+      )}
+      {!isLoaded && insideCount > 0 && <Notice message={t('inside.partialList')} tone="warning" />}
+      <FlashList
+        contentContainerStyle={styles.list}
+        data={listedVisits}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={({ id }) => id}
+        ListEmptyComponent={
+          <InsideEmptyState
+            hasVisits={insideCount > 0}
+            isLoaded={isLoaded}
+            isOffline={isOffline}
+            onClearFilters={clearFilters}
+          />
+        }
+        // Anchoring would keep a new first row, or the start of a cleared search, out of view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={renderVisit}
+      />
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

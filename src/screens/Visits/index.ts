@@ -1,0 +1,2 @@
+export * from './ExitScreen';
+export * from './InsideScreen';

@@ -1,0 +1,18 @@
+import type { AccessEvent, Visit } from '@domain';
+
+import { getExitEventId } from '@domain';
+
+import type { AppState } from '../createStore';
+
+import { selectInsideVisits } from './gate';
+import { selectPendingRecords } from './pendingRecords';
+
+export function selectInsideVisit(state: AppState, visitId: string): undefined | Visit {
+  return selectInsideVisits(state).find(({ id }) => id === visitId);
+}
+
+/** The cached or pending exit of the visit. */
+export function selectExitEvent(state: AppState, visitId: string): AccessEvent | undefined {
+  const eventId = getExitEventId(visitId);
+  return state.cache.accessEvents[eventId] ?? selectPendingRecords(state).events.get(eventId);
+}
