@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { CodeForm } from '@/hooks/gate';
+
+import { BottomSheet, Button, PanicSlotContext, StackScreen } from '@/components';
+import { PausedCamera, ScannerControls, Viewfinder } from '@/components/organisms/gate';
+import { useRuntime } from '@/hooks/app';
+import { useCameraActivity, usePassCacheAge } from '@/hooks/gate';
+
+import { CodeEntry } from './CodeEntry';
+
+export interface ScannerLayoutProps {
+  codeForm: CodeForm;
+  onBack: () => void;
+  /** Absent when scanning to exit. */
+  onOpenExpected?: () => void;
+  title: string;
+}
+
+interface CameraScannerProps extends ScannerLayoutProps {
+  /** False until the permission has been checked. */
+  hasPermission: boolean;
+  onCodeScanned: (code: string) => void;
+  onError: () => void;
+}
+
+export function CameraScanner({
+  codeForm,
+  hasPermission,
+  onBack,
+  onCodeScanned,
+  onError,
+  onOpenExpected,
+  title,
+}: CameraScannerProps): ReactElement {
+  const { t } = useTranslation('gate');
+  const { ScannerView } = useRuntime().device.camera;
+  const isFocused = useIsFocused();
+  const isCovered = useContext(PanicSlotContext).areSheetsHidden || codeForm.isSheetVisible;
+  const camera = useCameraActivity(hasPermission && isFocused && !isCovered);
+  const cacheAge = usePassCacheAge();
+  const [hasTorch, setHasTorch] = useState(false);
+  const [isTorchOn, setIsTorchOn] = useState(false);
+
+  return (
+    <StackScreen
+      backdrop={
+        hasPermission &&
+        !camera.isPaused && (
+          <ScannerView
+            isActive={camera.isActive}
+            isTorchOn={isTorchOn}
+            onCodeScanned={onCodeScanned}
+            onError={onError}
+            onTorchAvailabilityChange={setHasTorch}
+          />
+        )
+      }
+      footer={
+        <ScannerControls
+          hasTorch={hasTorch && !camera.isPaused}
+          isTorchOn={isTorchOn}
+          onOpenExpected={onOpenExpected}
+          onToggleTorch={() => setIsTorchOn(!isTorchOn)}
+          onTypeCode={() => codeForm.openSheet()}
+        />
+      }
+      isScrollable={false}
+      onBack={onBack}
+      title={title}
+    >
+      {camera.isPaused ? (
+        <PausedCamera onResume={camera.resumeCamera} />
+      ) : (
+        <Viewfinder detail={onOpenExpected && cacheAge} instruction={t('scanner.instruction')} />
+      )}
+      <BottomSheet
+        footer={<Button label={t('code.check')} onPress={codeForm.submit} />}
+        isVisible={codeForm.isSheetVisible}
+        onClose={codeForm.closeSheet}
+        title={t('scanner.typeCode')}
+      >
+        <CodeEntry autoFocus codeForm={codeForm} onOpenExpected={onOpenExpected} />
+      </BottomSheet>
+    </StackScreen>
+  );
+}

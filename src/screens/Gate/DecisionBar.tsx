@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+
+import LogIn from 'lucide-react-native/icons/log-in';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { PassDecision } from '@/hooks/gate';
+
+import { spacing } from '@/assets/theme';
+import { ActionBar, Button, Notice } from '@/components';
+import { DenySheet } from '@/components/organisms/gate';
+
+interface DecisionBarProps {
+  canDecide: boolean;
+  decision: PassDecision;
+}
+
+export function DecisionBar({ canDecide, decision }: DecisionBarProps): ReactElement {
+  const { t } = useTranslation('gate');
+  const [isDenySheetVisible, setIsDenySheetVisible] = useState(false);
+  const { admit, deny, disabledReason, failureMessage } = decision;
+
+  return (
+    <>
+      {failureMessage ? (
+        <View style={styles.failure}>
+          <Notice message={failureMessage} title={t('admission.notAdmitted')} tone="danger" />
+        </View>
+      ) : null}
+      <ActionBar reason={disabledReason} weights={[1, 4]}>
+        <Button
+          isDisabled={!canDecide}
+          label={t('actions.deny')}
+          onPress={() => setIsDenySheetVisible(true)}
+          variant="dangerOutline"
+        />
+        <Button
+          icon={LogIn}
+          isDisabled={!canDecide || disabledReason !== undefined}
+          label={t('actions.admit')}
+          onPress={admit}
+        />
+      </ActionBar>
+      <DenySheet
+        isVisible={isDenySheetVisible}
+        onClose={() => setIsDenySheetVisible(false)}
+        onDeny={async (denial) => {
+          await deny(denial);
+          setIsDenySheetVisible(false);
+        }}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  failure: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StatusBar } from 'react-native';
+
+import type { StackRouteProps } from '@/navigation/routes';
+
+import { ThemeProvider } from '@/context/ThemeContext';
+import { useRuntime } from '@/hooks/app';
+import { useCameraPermission, useCodeForm, useCodeHandler } from '@/hooks/gate';
+
+import type { ScannerLayoutProps } from './CameraScanner';
+
+import { CameraScanner } from './CameraScanner';
+import { TypedCodeScanner } from './TypedCodeScanner';
+
+export function ScannerScreen({ navigation, route }: StackRouteProps<'Scanner'>): ReactElement {
+  const { codeToEdit, purpose } = route.params;
+  const { t } = useTranslation('gate');
+  const { links } = useRuntime().device;
+  const isFocused = useIsFocused();
+  const { permission, requestPermission } = useCameraPermission();
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const { handleFrame, submitTypedCode } = useCodeHandler(purpose);
+  const codeForm = useCodeForm(submitTypedCode);
+  const { closeSheet, openSheet } = codeForm;
+
+  useEffect(() => {
+    if (codeToEdit !== undefined) {
+      openSheet(codeToEdit);
+      navigation.setParams({ codeToEdit: undefined });
+    }
+  }, [codeToEdit, navigation, openSheet]);
+
+  function openExpected(): void {
+    closeSheet();
+    navigation.navigate('Expected');
+  }
+
+  const layout: ScannerLayoutProps = {
+    codeForm,
+    onBack: navigation.goBack,
+    onOpenExpected: purpose === 'entry' ? openExpected : undefined,
+    title: t(`scanner.${purpose}Title`),
+  };
+  const remedies = {
+    denied: links.openSettings,
+    error: () => setHasCameraFailed(false),
+    requestable: requestPermission,
+  };
+  const permissionProblem = permission === 'granted' ? undefined : permission;
+  const problem = permissionProblem ?? (hasCameraFailed ? 'error' : undefined);
+
+  if (problem) {
+    return <TypedCodeScanner {...layout} onFixProblem={remedies[problem]} problem={problem} />;
+  }
+  return (
+    <ThemeProvider appearance="dark">
+      {isFocused && <StatusBar barStyle="light-content" />}
+      <CameraScanner
+        {...layout}
+        hasPermission={permission === 'granted'}
+        onCodeScanned={handleFrame}
+        onError={() => setHasCameraFailed(true)}
+      />
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './PassResultScreen';
+export * from './ScannerScreen';

@@ -1,0 +1,40 @@
+import type { AppState } from '@/store';
+import type { Pass } from '@domain';
+
+import { applyConsumedMark, selectPass } from '@/store';
+
+import type { ScanResult } from './scanResult';
+
+import { applyPassRules, isAdmissible } from './scanResult';
+
+/** The validations of one code. Each result is absent until it has completed. */
+export interface Validations {
+  /** True when the server has failed, is known to be unreachable, or has had its time. */
+  canCacheDecide: boolean;
+  isAnswerOutstanding: boolean;
+  offline?: ScanResult;
+  /** Null when the request failed. */
+  online?: ScanResult | null;
+}
+
+function getLatestPass(state: AppState, pass: Pass): Pass {
+  return selectPass(state, pass.id) ?? applyConsumedMark(state.outbox.consumedPassTimes, pass);
+}
+
+/**
+ * The server's result replaces the cache's. A result that allows entry is checked again, against
+ * the latest cached pass, the consumed mark and `nowMs`.
+ */
+export function getCurrentResult(
+  state: AppState,
+  { canCacheDecide, offline, online }: Validations,
+  nowMs: number,
+): ScanResult {
+  const result = online ?? (canCacheDecide ? offline : undefined);
+  if (!result) {
+    return { pass: offline?.pass, status: 'checking' };
+  }
+  return isAdmissible(result)
+    ? applyPassRules({ ...result, pass: getLatestPass(state, result.pass) }, nowMs)
+    : result;
+}
