@@ -28,7 +28,7 @@ function StartedApp(): ReactElement {
 }
 
 export function App(dependencies: AppDependencies): ReactElement {
-  const { device } = dependencies;
+  const { device, firebase } = dependencies;
   const { retry, startup } = useRuntimeStartup(dependencies);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -40,7 +40,12 @@ export function App(dependencies: AppDependencies): ReactElement {
         </RuntimeContext>
       ) : (
         <PresentationProvider device={device} preferences={DEFAULT_PREFERENCES}>
-          <StartupScreen device={device} hasFailed={startup.state === 'failed'} onRetry={retry} />
+          <StartupScreen
+            device={device}
+            firebase={firebase}
+            hasFailed={startup.state === 'failed'}
+            onRetry={retry}
+          />
         </PresentationProvider>
       )}
     </SafeAreaProvider>

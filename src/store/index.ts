@@ -1,6 +1,6 @@
 export * from './createStore';
 export * from './outboxItems';
-export type { Cipher } from './persistence/cipher';
+export { type Cipher, deleteCipherKey } from './persistence/cipher';
 export { eraseStoredData } from './persistence/encryptedStorage';
 export * from './persistence/openPersistedStore';
 export { savePreferences } from './persistence/preferenceStorage';
@@ -15,6 +15,7 @@ export * from './slices/cache';
 export * from './slices/clock';
 export * from './slices/drafts';
 export * from './slices/outbox';
+export * from './slices/panic';
 export * from './slices/passes';
 export * from './slices/preferences';
 export * from './slices/session';

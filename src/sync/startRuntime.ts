@@ -5,10 +5,13 @@ import type { AppDependencies, Runtime, Services } from './types';
 import { createPhotoStore } from './createPhotoStore';
 import { createServerConnection } from './createServerConnection';
 import { createSiteClock } from './createSiteClock';
+import { startReadReceipts } from './handover/readReceipts';
 import { createOutbox } from './outbox/createOutbox';
+import { startPanicController } from './panic/startPanicController';
 import { startPushRegistration } from './session/startPushRegistration';
 import { startSessionMonitor } from './session/startSessionMonitor';
 import { startSyncController } from './site/startSyncController';
+import { startWalkInMonitor } from './walkIn/startWalkInMonitor';
 
 /** Opens the stored state and starts syncing. Makes no request first; rejects when a read fails. */
 export async function startRuntime(dependencies: AppDependencies): Promise<Runtime> {
@@ -23,15 +26,22 @@ export async function startRuntime(dependencies: AppDependencies): Promise<Runti
   await photos.deleteUnusedPhotos().catch(() => undefined);
   const stopSessionMonitor = startSessionMonitor(services);
   const stopPushRegistration = startPushRegistration(services);
+  const stopReadReceipts = startReadReceipts(services);
+  const stopWalkInMonitor = startWalkInMonitor(services);
   const syncController = startSyncController(services);
+  const panic = startPanicController(services);
 
   return {
     ...services,
+    panic,
     stop() {
       persistence.stop();
       outbox.stop();
+      panic.stop();
       stopSessionMonitor();
       stopPushRegistration();
+      stopReadReceipts();
+      stopWalkInMonitor();
       syncController.stop();
     },
     syncNow: syncController.syncNow,

@@ -10,8 +10,13 @@ export interface Cipher {
   encrypt(plaintext: string): Promise<string>;
 }
 
+export function deleteCipherKey({ keychain }: Device): Promise<void> {
+  return keychain.removeItem(KEYCHAIN_KEY);
+}
+
 /** Rejects when the keychain cannot be read, which never means that the key is missing. */
-export async function openCipher({ crypto, keychain }: Device): Promise<Cipher> {
+export async function openCipher(device: Device): Promise<Cipher> {
+  const { crypto, keychain } = device;
   const storedKey = await keychain.getItem(KEYCHAIN_KEY);
   let keyPromise = storedKey === null ? null : Promise.resolve(storedKey);
 
@@ -34,7 +39,7 @@ export async function openCipher({ crypto, keychain }: Device): Promise<Cipher> 
       return crypto.decrypt(await keyPromise, ciphertext);
     },
     async deleteKey() {
-      await keychain.removeItem(KEYCHAIN_KEY);
+      await deleteCipherKey(device);
       keyPromise = null;
     },
     async encrypt(plaintext) {

@@ -3,7 +3,7 @@ import type { AuthIdentity } from '@/data/services/auth';
 import { getErrorCode } from '@/data/firebase/errors';
 import { authenticateUser, removeAuthUser } from '@/data/services/auth';
 import { fetchUser } from '@/data/services/users';
-import { endSession, selectSessionUser, startSession } from '@/store';
+import { endSession, selectSessionUser, setAccessProblem, startSession } from '@/store';
 import { MAX_NAME_LENGTH } from '@domain';
 
 import type { Services } from '../types';
@@ -47,8 +47,11 @@ export async function signIn(
     return failure;
   } catch (error) {
     const failure = FAILURES_BY_ERROR_CODE[getErrorCode(error)] ?? 'no_connection';
-    const isEmailKnown = selectSessionUser(services.store.getState()) !== null;
-    return failure === 'wrong_credentials' && isEmailKnown ? 'wrong_password' : failure;
+    const hasSession = selectSessionUser(services.store.getState()) !== null;
+    if (hasSession && failure === 'account_disabled') {
+      services.store.dispatch(setAccessProblem(failure));
+    }
+    return hasSession && failure === 'wrong_credentials' ? 'wrong_password' : failure;
   }
 }
 

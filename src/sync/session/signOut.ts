@@ -1,56 +1,38 @@
 import { removeAuthUser } from '@/data/services/auth';
 import { savePushToken } from '@/data/services/users';
-import {
-  endSession,
-  hasItemFailed,
-  observeStore,
-  requireSessionUser,
-  selectOutboxItems,
-  selectUnsyncedActionCount,
-} from '@/store';
-import { withTimeout } from '@domain';
+import { endSession, requireSessionUser, selectUnsyncedActionCount, updateStatus } from '@/store';
 
 import type { Services } from '../types';
 
+import { drainOutbox } from './drainOutbox';
+
 const PUSH_TOKEN_TIMEOUT_MS = 2000;
-// The wait ends when no item has been sent for this long.
-const PROGRESS_TIMEOUT_MS = 4000;
 
-/** Sends what the outbox can. Resolves to the number of actions that a sign-out would lose. */
-export async function drainOutbox({ outbox, store }: Services): Promise<number> {
-  function getSendableCount(): number {
-    return selectOutboxItems(store.getState()).filter((item) => !hasItemFailed(item)).length;
-  }
-
-  async function waitForProgress(previousCount: number): Promise<boolean> {
-    let unsubscribe: (() => void) | undefined;
-    const progress = new Promise<boolean>((resolve) => {
-      unsubscribe = observeStore(
-        store,
-        getSendableCount,
-        (count) => count < previousCount && resolve(true),
-      );
-    });
-    return withTimeout(progress, PROGRESS_TIMEOUT_MS)
-      .catch(() => false)
-      .finally(() => unsubscribe?.());
-  }
-
-  outbox.retryNow();
-  let isProgressing = store.getState().status.isNetworkConnected;
-  while (isProgressing && getSendableCount() > 0) {
-    isProgressing = await waitForProgress(getSendableCount());
-  }
-  return selectUnsyncedActionCount(store.getState());
-}
+/** After `erase_failed` the session has ended, and the next sign-in repeats the deletion. */
+export type SignOutOutcome = 'blocked' | 'erase_failed' | 'signed_out';
 
 /**
- * Deletes everything of the session from the phone, unsynced items included. Rejects when the
- * deletion fails; the next sign-in repeats it.
+ * Deletes everything of the session from the phone. `allowedLossCount` is the number of unsynced
+ * actions that the user has agreed to lose; with more than that, the session continues.
  */
-export async function signOut({ firebase, persistence, store }: Services): Promise<void> {
+export async function signOut(
+  { firebase, persistence, store }: Services,
+  allowedLossCount: number = 0,
+): Promise<SignOutOutcome> {
   const { userId } = requireSessionUser(store.getState());
   await savePushToken(firebase, userId, null, PUSH_TOKEN_TIMEOUT_MS).catch(() => undefined);
+  // Counted after the request, because a panic alert can be raised during it.
+  if (selectUnsyncedActionCount(store.getState()) > allowedLossCount) {
+    // Registers the push token again.
+    store.dispatch(updateStatus({ pushState: 'unknown' }));
+    return 'blocked';
+  }
   store.dispatch(endSession());
-  await Promise.all([persistence.erase(), removeAuthUser(firebase)]);
+  const results = await Promise.allSettled([persistence.erase(), removeAuthUser(firebase)]);
+  return results.some(({ status }) => status === 'rejected') ? 'erase_failed' : 'signed_out';
+}
+
+/** Sends the outbox, and signs out only if that empties it. */
+export async function syncAndSignOut(services: Services): Promise<SignOutOutcome> {
+  return (await drainOutbox(services)) > 0 ? 'blocked' : signOut(services);
 }

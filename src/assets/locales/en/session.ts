@@ -69,7 +69,6 @@ export const session = {
     unsynced_one: '{{count}} item waiting to sync',
     unsynced_other: '{{count}} items waiting to sync',
     usePasscode: 'Use passcode',
-    usePassword: 'Use password',
   },
   notices: {
     clockAhead: "This phone's clock is {{duration}} ahead",
@@ -93,6 +92,8 @@ export const session = {
   },
   signOut: {
     action: 'Sign out',
+    allSyncedMessage: 'Nothing is lost if you sign out now.',
+    allSyncedTitle: 'Everything has synced',
     blockedTitle_one: "{{count}} item hasn't synced",
     blockedTitle_other: "{{count}} items haven't synced",
     blockedWarning:

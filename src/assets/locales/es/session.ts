@@ -72,7 +72,6 @@ export const session: Translation<typeof english> = {
     unsynced_one: '{{count}} registro por sincronizar',
     unsynced_other: '{{count}} registros por sincronizar',
     usePasscode: 'Usar código',
-    usePassword: 'Usar contraseña',
   },
   notices: {
     clockAhead: 'El reloj del teléfono va {{duration}} adelantado',
@@ -96,6 +95,8 @@ export const session: Translation<typeof english> = {
   },
   signOut: {
     action: 'Cerrar sesión',
+    allSyncedMessage: 'No se pierde nada si cierras sesión ahora.',
+    allSyncedTitle: 'Todo está sincronizado',
     blockedTitle_one: '{{count}} registro sin sincronizar',
     blockedTitle_other: '{{count}} registros sin sincronizar',
     blockedWarning:

@@ -1,1 +1,4 @@
 export * from './CredentialFields';
+export * from './ProfileCard';
+export * from './ShiftFiguresCard';
+export * from './UnsyncedSignOutSheet';

@@ -1,0 +1,2 @@
+export * from './useHandoverForm';
+export * from './useUnreadHandoverNote';

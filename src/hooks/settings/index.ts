@@ -1,0 +1,3 @@
+export * from './useManualSync';
+export * from './usePermissionSetting';
+export * from './usePreferences';

@@ -1,0 +1,2 @@
+export * from './PendingItemsScreen';
+export * from './SettingsScreen';
