@@ -1,4 +1,133 @@
 import type { incidents as english } from '../en/incidents';
 import type { Translation } from '../types';
 
-export const incidents: Translation<typeof english> = {};
+export const incidents: Translation<typeof english> = {
+  detail: {
+    noLocation: 'Sin ubicación',
+    notDownloadedHint: 'Aparecerá aquí en cuanto este teléfono se sincronice.',
+    notDownloadedTitle: 'Este incidente aún no está en el teléfono',
+    notFoundHint: 'Puede que se haya cerrado hace tiempo o que sea de otro sitio.',
+    notFoundTitle: 'No se encontró el incidente',
+    reportedBy: 'Reportado por {{name}}',
+    seeAll: 'Ver todos los incidentes',
+    title: 'Incidente',
+  },
+  draft: {
+    continue: 'Continuar borrador',
+    discard: 'Descartar borrador',
+    discardConfirm: 'Descartar',
+    discarded: 'Borrador descartado',
+    discardMessage: 'El texto y las fotos se borran de este teléfono. No se reporta nada.',
+    discardTitle: '¿Descartar este borrador?',
+    keep: 'Seguir editando',
+    restored: 'Recuperamos tu borrador. Aún no se ha reportado.',
+    unsent: 'Aún sin reportar',
+  },
+  form: {
+    category: 'Categoría',
+    categoryRequired: 'Elige una categoría.',
+    description: 'Descripción',
+    descriptionPlaceholder: '¿Qué viste y quién participó?',
+    hasErrors: 'Revisa los campos marcados arriba.',
+    heading: 'Nuevo incidente',
+    highSeverityHint: 'Un incidente de gravedad alta avisa a tus supervisores.',
+    offline: 'Sin conexión. Se enviará al reconectar.',
+    save: 'Guardar incidente',
+    saved: 'Incidente guardado',
+    savedOffline: 'Se enviará cuando vuelva la conexión.',
+    severity: 'Gravedad',
+    severityRequired: 'Elige la gravedad.',
+    storageFailedMessage:
+      'Puede que el teléfono no tenga espacio. Libera un poco y guarda otra vez.',
+    storageFailedTitle: 'No se pudo guardar el incidente',
+    title: 'Título',
+    titlePlaceholder: '¿Qué pasó?',
+    titleRequired: 'Escribe un título para el incidente.',
+  },
+  list: {
+    all: 'Todos',
+    emptyFilterHint: 'Los demás incidentes están en Todos.',
+    emptyFilters: {
+      closed: 'No hay incidentes cerrados',
+      in_progress: 'No hay incidentes en curso',
+      open: 'No hay incidentes abiertos',
+      resolved: 'No hay incidentes resueltos',
+    },
+    emptyHint: 'Lo que reportes durante tu turno aparecerá aquí.',
+    emptyTitle: 'No hay incidentes reportados',
+    new: 'Nuevo',
+    notDownloadedHint: 'Se descargarán cuando vuelva la conexión. Aun así puedes reportar uno.',
+    notDownloadedTitle: 'Los incidentes aún no están disponibles sin conexión',
+    offline: 'Sin conexión. La lista puede no estar al día.',
+    showAll: 'Ver todos',
+    title: 'Incidentes',
+  },
+  location: {
+    allow: 'Permitir',
+    denied: { hint: 'Escribe dónde ocurrió.', title: 'Sin acceso a la ubicación' },
+    label: 'Ubicación',
+    located: { title: 'Posición GPS agregada' },
+    locating: { hint: 'No hace falta que esperes.', title: 'Buscando tu posición…' },
+    no_fix: { hint: 'Escribe dónde ocurrió.', title: 'Sin señal de GPS' },
+    placeholder: 'Edificio, piso o referencia',
+    refresh: 'Actualizar la posición GPS',
+    refreshFailed: 'No se encontró una posición nueva',
+    settings: 'Ajustes',
+  },
+  severityLabel: 'Gravedad: {{severity}}',
+  status: {
+    actions: { closed: 'Cerrar incidente', in_progress: 'Marcar en curso', resolved: 'Resolver' },
+    blockers: {
+      not_on_server: 'Podrás cambiar el estado cuando el incidente se sincronice.',
+      offline: 'Sin conexión. La necesitas para cambiar el estado.',
+    },
+    changed: {
+      closed: 'Incidente cerrado',
+      in_progress: 'Incidente marcado en curso',
+      resolved: 'Incidente resuelto',
+    },
+    closeConfirm: 'Sí, cerrarlo',
+    closeMessage: 'Un incidente cerrado no se puede reabrir ni cambiar.',
+    closeTitle: '¿Cerrar este incidente?',
+    failures: {
+      refused: {
+        message: 'Tu cuenta no tiene permiso para cambiar este incidente.',
+        title: 'El estado no cambió',
+      },
+      stale: {
+        message: 'Tu cambio no se aplicó. Ahora el estado es «{{status}}».',
+        title: 'Otra persona cambió este incidente',
+      },
+      transient: {
+        message: 'Revisa tu conexión e inténtalo de nuevo.',
+        title: 'No se pudo confirmar el cambio',
+      },
+      unauthenticated: {
+        message: 'Escribe tu contraseña en Inicio e inténtalo de nuevo.',
+        title: 'El estado no cambió',
+      },
+    },
+    note: 'Nota de resolución',
+    notePlaceholder: '¿Qué se hizo?',
+    noteRequired: 'Agrega una nota para resolver este incidente.',
+  },
+  upload: {
+    failed: {
+      label: 'No enviado',
+      message: 'El servidor no aceptó este incidente. Solo está en este teléfono.',
+    },
+    pending: {
+      label: 'Pendiente',
+      message: 'Guardado en este teléfono. Nadie más lo verá hasta que se sincronice.',
+    },
+    photos_failed: {
+      label: 'Foto no enviada',
+      message: 'El incidente está reportado, pero no se pudo subir una foto.',
+    },
+    photos_pending: {
+      label: 'Fotos pendientes',
+      message: 'El incidente está reportado. Sus fotos aún no se han subido.',
+    },
+    review: 'Ver pendientes',
+  },
+};

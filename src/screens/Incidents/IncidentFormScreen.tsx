@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+
+import FilePen from 'lucide-react-native/icons/file-pen';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { StackRouteProps } from '@/navigation/routes';
+
+import { spacing } from '@/assets/theme';
+import { ActionBar, Button, ConfirmSheet, IconButton, Notice, StackScreen } from '@/components';
+import { FooterNotice, GpsStatusRow, IncidentFields } from '@/components/organisms/incidents';
+import { useStoreSelector } from '@/hooks/app';
+import { useHasIncidentDraft, useIncidentForm } from '@/hooks/incidents';
+import { PhotoField } from '@/screens/Photos';
+import { selectIsOffline } from '@/store';
+import { MAX_INCIDENT_PHOTOS } from '@domain';
+
+export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm'>): ReactElement {
+  const { t } = useTranslation('incidents');
+  const { control, discard, gps, hasErrors, hasStorageFailed, isDraftRestored, submit } =
+    useIncidentForm(() => navigation.isFocused() && navigation.goBack());
+  const { field: photos } = useController({ control, name: 'photoKeys' });
+  const coordinates = useWatch({ control, name: 'coordinates' });
+  const hasDraft = useHasIncidentDraft();
+  const isOffline = useStoreSelector(selectIsOffline);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const offlineText = isOffline ? t('form.offline') : undefined;
+
+  return (
+    <StackScreen
+      contentStyle={styles.content}
+      footer={
+        <>
+          {hasStorageFailed && (
+            <FooterNotice
+              message={t('form.storageFailedMessage')}
+              title={t('form.storageFailedTitle')}
+            />
+          )}
+          <ActionBar reason={hasErrors ? t('form.hasErrors') : offlineText}>
+            <Button label={t('form.save')} onPress={submit} />
+          </ActionBar>
+        </>
+      }
+      headerAccessory={
+        hasDraft && (
+          <IconButton
+            icon={Trash}
+            label={t('draft.discard')}
+            onPress={() => setIsConfirmingDiscard(true)}
+            tone="secondary"
+          />
+        )
+      }
+      onBack={navigation.goBack}
+      title={t('form.heading')}
+    >
+      {isDraftRestored && <Notice icon={FilePen} message={t('draft.restored')} />}
+      <IncidentFields
+        control={control}
+        gpsStatus={
+          <GpsStatusRow
+            coordinates={coordinates}
+            onLocate={gps.locate}
+            onOpenSettings={gps.openSettings}
+            state={gps.state}
+          />
+        }
+        photoField={
+          <PhotoField
+            maxCount={MAX_INCIDENT_PHOTOS}
+            onChange={photos.onChange}
+            photoKeys={photos.value}
+          />
+        }
+      />
+      <ConfirmSheet
+        cancelLabel={t('draft.keep')}
+        confirmLabel={t('draft.discardConfirm')}
+        isDestructive
+        isVisible={isConfirmingDiscard}
+        message={t('draft.discardMessage')}
+        onClose={() => setIsConfirmingDiscard(false)}
+        onConfirm={() => {
+          setIsConfirmingDiscard(false);
+          discard();
+        }}
+        title={t('draft.discardTitle')}
+      />
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.lg } });

@@ -1,0 +1,3 @@
+export * from './IncidentDetailScreen';
+export * from './IncidentFormScreen';
+export * from './IncidentListScreen';
