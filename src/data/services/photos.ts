@@ -13,7 +13,8 @@ export async function uploadPhoto(
   try {
     const { ok, status } = await fetch(url, {
       body: new Uint8Array(toByteArray(jpegBase64)),
-      headers,
+      // Cloud Storage returns this header with every download, so no HTTP cache keeps a copy.
+      headers: { ...headers, 'Cache-Control': 'no-store' },
       method: 'PUT',
       signal: controller.signal as RequestInit['signal'],
     });
