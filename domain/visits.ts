@@ -63,12 +63,16 @@ export function createEntryEvent(visit: Visit): AccessEvent {
     at: visit.entryAt,
     guardId: visit.entryGuardId,
     guardName: visit.entryGuardName,
-    id: `${visit.id}-entry`,
+    id: getEntryEventId(visit.id),
     movement: 'entry',
     note: visit.overrideNote,
     verifiedOffline: visit.verifiedOffline,
     watchlistNote: visit.watchlistNote,
   };
+}
+
+export function getEntryEventId(visitId: string): string {
+  return `${visitId}-entry`;
 }
 
 export function getExitEventId(visitId: string): string {

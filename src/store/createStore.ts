@@ -6,6 +6,7 @@ import { cacheSlice } from './slices/cache';
 import { clockSlice } from './slices/clock';
 import { draftsSlice } from './slices/drafts';
 import { outboxSlice } from './slices/outbox';
+import { panicSlice } from './slices/panic';
 import { passesSlice } from './slices/passes';
 import { preferencesSlice } from './slices/preferences';
 import { sessionSlice } from './slices/session';
@@ -16,6 +17,7 @@ const reduceSlices = combineSlices(
   clockSlice,
   draftsSlice,
   outboxSlice,
+  panicSlice,
   passesSlice,
   preferencesSlice,
   sessionSlice,

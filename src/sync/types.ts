@@ -7,6 +7,7 @@ import type { PhotoStore } from './createPhotoStore';
 import type { ServerConnection } from './createServerConnection';
 import type { SiteClock } from './createSiteClock';
 import type { Outbox } from './outbox/createOutbox';
+import type { PanicController } from './panic/startPanicController';
 
 /** What an entry point passes to `App`. */
 export interface AppDependencies {
@@ -25,6 +26,7 @@ export interface Services extends AppDependencies {
 }
 
 export interface Runtime extends Services {
+  panic: PanicController;
   stop(): void;
   /** Restarts the listeners and downloads, and sends the outbox without its backoff delay. */
   syncNow(): Promise<void>;

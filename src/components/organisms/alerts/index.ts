@@ -1,0 +1,4 @@
+export * from './AlertIncidentRow';
+export * from './PanicAlertCard';
+export * from './SupervisorAlertDetails';
+export * from './SupervisorAlertRow';

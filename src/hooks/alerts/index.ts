@@ -1,0 +1,4 @@
+export * from './useAlertActions';
+export * from './useAlertSyncState';
+export * from './useOpenedPushNavigation';
+export * from './useSupervisorAlert';

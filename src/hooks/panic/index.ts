@@ -1,0 +1,4 @@
+export * from './useAlarmVibration';
+export * from './useEmergencyCall';
+export * from './useOverlayFocus';
+export * from './useRetrySeconds';

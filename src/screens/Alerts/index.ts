@@ -1,0 +1,2 @@
+export * from './AlertsScreen';
+export * from './SupervisorAlertScreen';

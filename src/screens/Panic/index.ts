@@ -1,0 +1,2 @@
+export * from './DashboardPanicButton';
+export * from './PanicLayer';
