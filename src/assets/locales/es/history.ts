@@ -1,4 +1,61 @@
 import type { history as english } from '../en/history';
 import type { Translation } from '../types';
 
-export const history: Translation<typeof english> = {};
+export const history: Translation<typeof english> = {
+  customRange: {
+    apply: 'Ver eventos',
+    from: 'Desde',
+    hint: 'Incluye ambos días, en la hora del sitio.',
+    title: 'Elegir fechas',
+    to: 'Hasta',
+  },
+  datePresets: {
+    any: 'Cualquier fecha',
+    last7Days: 'Últimos 7 días',
+    last30Days: 'Últimos 30 días',
+    today: 'Hoy',
+    yesterday: 'Ayer',
+  },
+  detail: {
+    approval: 'Autorización',
+    companions: 'Acompañantes',
+    guard: 'Guardia',
+    missedExit: 'No se registró la salida. La visita se cerró cuando el visitante volvió a entrar.',
+    missedExitTitle: 'Salida no registrada',
+    notes: { denied: 'Detalles', entry: 'Nota de autorización', exit: 'Nota de salida' },
+    passType: 'Tipo de pase',
+    pending: 'Guardado en este teléfono. El servidor aún no lo tiene.',
+    photo: 'Foto',
+    photoAtEntry: 'Foto de la entrada',
+    plate: 'Placa',
+    reason: 'Motivo',
+    syncedAt: 'Sincronizado',
+    time: 'Hora',
+    title: 'Evento de acceso',
+    verifiedOffline: 'Verificado sin conexión',
+    watchlistNote: 'Nota de la lista de vigilancia',
+  },
+  filters: {
+    anyMovement: 'Cualquier movimiento',
+    anyPassType: 'Cualquier tipo de pase',
+    clear: 'Quitar filtros',
+    date: 'Fecha',
+    movement: 'Movimiento',
+    passType: 'Tipo de pase',
+  },
+  list: {
+    emptyHint: 'Las entradas, salidas y rechazos aparecen aquí al registrarse.',
+    end: 'No hay eventos anteriores',
+    failedHint: 'Revisa tu conexión e inténtalo de nuevo.',
+    failedPartial: 'Esta lista puede estar incompleta.',
+    failedTitle: 'No se pudo cargar el historial',
+    noMatches: 'Ningún evento coincide con los filtros',
+    noMatchesHint: 'Prueba con menos palabras o con más fechas.',
+    offlineEmptyHint: 'Se buscará en todo el historial cuando vuelva la conexión.',
+    offlineEnd: 'Los eventos anteriores se cargarán cuando vuelva la conexión',
+    offlineMessage: 'Sin conexión. Se muestran los eventos guardados en este teléfono.',
+  },
+  row: { missedExit: 'Salida no registrada' },
+  searchPlaceholder: 'Nombre, placa o unidad',
+  title: 'Historial',
+};

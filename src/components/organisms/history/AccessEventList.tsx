@@ -1,0 +1,96 @@
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
+
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TimeFormatter } from '@/utils';
+import type { AccessEvent } from '@domain';
+
+import { spacing } from '@/assets/theme';
+import { FLOATING_BUTTON_CLEARANCE, SectionTitle } from '@/components';
+
+import type { HistoryListItem } from './groupEventsByDay';
+
+import { AccessEventRow } from './AccessEventRow';
+import { groupEventsByDay } from './groupEventsByDay';
+
+export type AccessEventListRef = FlashListRef<HistoryListItem>;
+
+interface AccessEventListProps {
+  events: AccessEvent[];
+  footer: ReactElement;
+  nowMs: number;
+  onEndReached: () => void;
+  /** Must be stable, or every row renders again. */
+  onPressEvent: (event: AccessEvent) => void;
+  pendingEventIds: { has(eventId: string): boolean };
+  ref?: Ref<AccessEventListRef>;
+  timeFormatter: TimeFormatter;
+}
+
+export function AccessEventList({
+  events,
+  footer,
+  nowMs,
+  onEndReached,
+  onPressEvent,
+  pendingEventIds,
+  ref,
+  timeFormatter,
+}: AccessEventListProps): ReactElement {
+  const { formatDay, formatTime, formatWeekday, getDayIndex } = timeFormatter;
+  const items = useMemo(() => groupEventsByDay(events, getDayIndex), [events, getDayIndex]);
+
+  function formatDayHeading(at: number): string {
+    const isBeforeYesterday = getDayIndex(nowMs) - getDayIndex(at) > 1;
+    const day = formatDay(at, nowMs);
+    return isBeforeYesterday ? `${formatWeekday(at)}, ${day}` : day;
+  }
+
+  const renderItem: ListRenderItem<HistoryListItem> = ({ index, item }) =>
+    item.kind === 'day' ? (
+      <SectionTitle
+        style={[styles.heading, index > 0 && styles.laterHeading]}
+        title={formatDayHeading(item.at)}
+      />
+    ) : (
+      <AccessEventRow
+        event={item.event}
+        isFirst={item.isFirst}
+        isLast={item.isLast}
+        isPending={pendingEventIds.has(item.event.id)}
+        onPress={onPressEvent}
+        timeText={formatTime(item.event.at)}
+      />
+    );
+
+  return (
+    <FlashList
+      contentContainerStyle={styles.content}
+      data={items}
+      getItemType={({ kind }) => kind}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      keyExtractor={({ key }) => key}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.footer}
+      // Anchoring would leave a new event, or the first result of a search, above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1}
+      ref={ref}
+      renderItem={renderItem}
+      showsVerticalScrollIndicator={false}
+      testID="history-list"
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  footer: { paddingTop: spacing.md },
+  heading: { paddingBottom: spacing.md },
+  laterHeading: { paddingTop: spacing.md },
+});

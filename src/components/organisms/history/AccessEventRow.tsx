@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { AccessEvent } from '@domain';
+
+import { AppText, IconDisc, ListRow, MetaLine, Pill, PlateTag } from '@/components';
+
+import { MOVEMENT_STYLES } from './movementStyles';
+
+interface AccessEventRowProps {
+  event: AccessEvent;
+  /** One fact after the movement: the reason of a denial, otherwise the unit. */
+  isCompact?: boolean;
+  isFirst?: boolean;
+  isLast?: boolean;
+  isPending?: boolean;
+  onPress: (event: AccessEvent) => void;
+  timeText: string;
+}
+
+export const AccessEventRow = memo(function AccessEventRow({
+  event,
+  isCompact,
+  isFirst,
+  isLast,
+  isPending,
+  onPress,
+  timeText,
+}: AccessEventRowProps): ReactElement {
+  const { t } = useTranslation(['history', 'common']);
+  const { missedExit, movement, plate, reason, unitLabel, visitorName } = event;
+  const title = visitorName || t('common:visitor.unknown');
+  const movementText = missedExit ? t('row.missedExit') : t(`common:movements.${movement}`);
+  const reasonText = reason && t(`common:denialReasons.${reason}`);
+  const unitText = unitLabel && t('common:visitor.unit', { label: unitLabel });
+  const pendingText = isPending && t('common:states.pending');
+  const parts = isCompact
+    ? [movementText, reasonText ?? unitText]
+    : [movementText, unitLabel, plate && <PlateTag plate={plate} />, reasonText];
+  const labelParts = [title, movementText, unitText, plate, reasonText, timeText, pendingText];
+
+  return (
+    <ListRow
+      aria-label={labelParts.filter(Boolean).join(', ')}
+      isFirst={isFirst}
+      isLast={isLast}
+      leading={<IconDisc {...MOVEMENT_STYLES[movement]} size={isCompact ? 36 : 40} />}
+      onPress={() => onPress(event)}
+      subtitle={<MetaLine parts={parts} />}
+      title={title}
+      trailing={
+        <>
+          <AppText tone="secondary" variant="caption">
+            {timeText}
+          </AppText>
+          {pendingText && <Pill icon={CloudUpload} label={pendingText} tone="warning" />}
+        </>
+      }
+    />
+  );
+});

@@ -1,0 +1,2 @@
+export * from './useHistoryEvents';
+export * from './useHistoryFilters';

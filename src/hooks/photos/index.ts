@@ -1,0 +1,2 @@
+export * from './usePhoto';
+export * from './usePhotoField';

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import { useTranslation } from 'react-i18next';
+
+import type { StackRouteProps } from '@/navigation/routes';
+
+import { Notice, SectionTitle, StackScreen } from '@/components';
+import { EventFacts, EventNotes, EventSummary } from '@/components/organisms/history';
+import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
+import { PhotoThumbnail } from '@/screens/Photos';
+import { selectIsEventPending } from '@/store';
+
+const PHOTO_SIZE = 160;
+
+export function EventDetailScreen({
+  navigation,
+  route,
+}: StackRouteProps<'EventDetail'>): ReactElement {
+  const { t } = useTranslation(['history', 'common']);
+  const nowMs = useNowMs();
+  const { formatDateTime } = useTimeFormatter();
+  const { id } = route.params.event;
+  // The server's copy replaces a pending event while the screen is open.
+  const event = useStoreSelector((state) => state.cache.accessEvents[id]) ?? route.params.event;
+  const isPending = useStoreSelector((state) => selectIsEventPending(state, id));
+
+  return (
+    <StackScreen onBack={navigation.goBack} title={t('detail.title')}>
+      <EventSummary event={event} />
+      {isPending && (
+        <Notice
+          icon={CloudUpload}
+          message={t('detail.pending')}
+          title={t('common:states.pending')}
+          tone="warning"
+        />
+      )}
+      {event.missedExit && (
+        <Notice message={t('detail.missedExit')} title={t('detail.missedExitTitle')} />
+      )}
+      <EventFacts event={event} formatDateTime={(instantMs) => formatDateTime(instantMs, nowMs)} />
+      <EventNotes event={event} />
+      {event.photoKey ? (
+        <>
+          <SectionTitle
+            title={t(event.movement === 'exit' ? 'detail.photoAtEntry' : 'detail.photo')}
+          />
+          <PhotoThumbnail photoKey={event.photoKey} size={PHOTO_SIZE} />
+        </>
+      ) : null}
+    </StackScreen>
+  );
+}

@@ -1,0 +1,2 @@
+export * from './EventDetailScreen';
+export * from './HistoryScreen';

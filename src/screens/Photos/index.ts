@@ -1,0 +1,3 @@
+export * from './PhotoField';
+export * from './PhotoThumbnail';
+export * from './PhotoViewerScreen';
