@@ -5,7 +5,7 @@ import { createSearchKey, createSearchMatcher } from '@domain';
 // Store records are immutable, so a key stays valid for the life of its record.
 const searchKeys = new WeakMap<SearchableRecord, SearchKey>();
 
-function getSearchKey(record: SearchableRecord): SearchKey {
+export function getSearchKey(record: SearchableRecord): SearchKey {
   let key = searchKeys.get(record);
   if (!key) {
     key = createSearchKey(record);

@@ -1,4 +1,112 @@
 import type { walkIn as english } from '../en/walkIn';
 import type { Translation } from '../types';
 
-export const walkIn: Translation<typeof english> = {};
+export const walkIn: Translation<typeof english> = {
+  actions: {
+    askAgain: 'Volver a consultar',
+    askHost: 'Consultar',
+    callHost: 'Llamar',
+    cancelRequest: 'Cancelar solicitud',
+    nextVisitor: 'Otro visitante',
+    override: 'Admitir con nota',
+  },
+  answers: {
+    approved: 'El anfitrión aprobó a {{name}}',
+    approvedHint: 'Abre la solicitud en Inicio para admitir.',
+    declined: 'El anfitrión rechazó a {{name}}',
+    declinedAfterEntry: 'El visitante ya había entrado. Se avisará a tu supervisor.',
+    declinedHint: 'No admitas a este visitante.',
+  },
+  call: {
+    failed: 'Este teléfono no puede hacer llamadas',
+    failedHint: 'El número del anfitrión es {{phone}}.',
+    noNumber: 'Esta unidad no tiene teléfono',
+  },
+  cancel: {
+    done: 'Solicitud cancelada',
+    keep: 'Mantenerla',
+    message: 'Úsalo si el visitante se fue o los datos están mal. No se registra ninguna entrada.',
+    title: '¿Cancelar esta solicitud?',
+  },
+  clear: {
+    confirm: 'Borrar',
+    message: 'Se borrarán los datos y la foto.',
+    open: 'Borrar formulario',
+    title: '¿Borrar esta entrada?',
+  },
+  closed: {
+    hint: 'Haz otra entrada manual si el visitante sigue en la puerta.',
+    title: 'Esta solicitud está cerrada',
+  },
+  details: {
+    approved: 'La unidad {{unit}} respondió a las {{time}}',
+    awaiting: 'Se consultó a la unidad {{unit}} hace {{elapsed}}',
+    declined: 'La unidad {{unit}} respondió a las {{time}}',
+    expired: 'La unidad {{unit}} no respondió en {{minutes}} minutos',
+    failed: 'No se pudo confirmar la solicitud. Revisa la conexión y vuelve a consultar.',
+    sending: 'Enviando la solicitud a la unidad {{unit}}',
+    unreachable: 'La solicitud no llegó a nadie de la unidad {{unit}}',
+  },
+  form: {
+    name: 'Nombre del visitante',
+    nameRequired: 'Escribe el nombre del visitante.',
+    photoRequired: 'Toma una foto para continuar',
+    recentVisitors: 'Visitantes recientes',
+    unit: 'Unidad que visita',
+    unitPlaceholder: 'Elige una unidad',
+    unitRequired: 'Elige la unidad que visita.',
+  },
+  offlineWait: 'Sin conexión. La respuesta del anfitrión aparecerá cuando vuelva.',
+  override: {
+    afterDecline:
+      'El anfitrión rechazó a este visitante. Si lo admites, se avisará a tu supervisor.',
+    note: 'Nota',
+    noteRequired: 'Elige un motivo o escribe una nota.',
+    presets: {
+      delivery: 'Reparto',
+      emergencyServices: 'Servicios de emergencia',
+      hostConfirmed: 'El anfitrión confirmó por teléfono',
+    },
+    reason: 'Motivo',
+    title: 'Admitir sin aprobación del anfitrión',
+  },
+  pass: {
+    notUsed: 'Esta entrada no usará el pase.',
+    title: 'Visita esperada',
+    unproven: 'Sin el código, la entrada necesita aprobación o una nota.',
+  },
+  replace: {
+    confirm: 'Empezar otra',
+    keep: 'Conservarla',
+    message: 'Se borrará la entrada sin terminar de {{name}}.',
+    title: '¿Empezar una entrada para {{name}}?',
+  },
+  shortStates: {
+    approved: 'Aprobada',
+    awaiting: 'En espera',
+    declined: 'Rechazada',
+    expired: 'Sin respuesta',
+    sending: 'Enviando',
+    unreachable: 'Sin contacto',
+  },
+  states: {
+    approved: 'Visita aprobada',
+    awaiting: 'Esperando al anfitrión',
+    declined: 'Visita rechazada',
+    expired: 'La solicitud venció',
+    sending: 'Consultando al anfitrión…',
+    unreachable: 'No se localiza al anfitrión',
+  },
+  staysOnDashboard: 'El anfitrión tiene {{minutes}} minutos. La solicitud queda en Inicio.',
+  title: 'Entrada manual',
+  units: {
+    emptyHint: 'Pide a tu administrador que añada las unidades de este sitio.',
+    emptyTitle: 'Aún no hay unidades',
+    noMatchHint: 'Revisa el número o escribe solo una parte.',
+    noMatchTitle: 'Ninguna unidad coincide',
+    noResident: 'Sin app de residente',
+    notDownloadedHint: 'Conéctate para descargarlas.',
+    notDownloadedTitle: 'Las unidades aún no están en el teléfono',
+    search: 'Buscar unidad',
+  },
+};

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import type { FloatingMessage } from '@/components';
+import type { AppNavigation } from '@/navigation/routes';
+
+import { useFloatingMessage } from '@/components';
+import { useRuntime } from '@/hooks/app';
+import { selectIsOffline } from '@/store';
+
+interface EntryExits {
+  confirmAdmission(visitorName: string): void;
+  returnToDashboard(message?: FloatingMessage): void;
+}
+
+/** The ways in which Manual Entry and a walk-in end. Both return to the Dashboard. */
+export function useFinishEntry(): EntryExits {
+  const { t } = useTranslation('gate');
+  const { store } = useRuntime();
+  const navigation = useNavigation<AppNavigation>();
+  const showMessage = useFloatingMessage();
+
+  function returnToDashboard(message?: FloatingMessage): void {
+    navigation.popTo('Tabs', { screen: 'Dashboard' });
+    if (message) {
+      showMessage(message);
+    }
+  }
+
+  function confirmAdmission(visitorName: string): void {
+    returnToDashboard({
+      description: selectIsOffline(store.getState()) ? t('admission.admittedOffline') : undefined,
+      title: t('admission.admitted', { name: visitorName }),
+    });
+  }
+
+  return { confirmAdmission, returnToDashboard };
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+
+import type { AppNavigation } from '@/navigation/routes';
+
+import { useRuntime } from '@/hooks/app';
+import { admitWithoutCode, askHost } from '@/sync/walkIn';
+
+import type { AdmissionChecks } from './useAdmissionChecks';
+import type { ManualEntryForm } from './useManualEntryForm';
+
+import { useFinishEntry } from './useFinishEntry';
+
+interface ManualEntryActions {
+  /** Rejects when storage fails. */
+  admitByOverride(overrideNote: string): Promise<void>;
+  startRequest(): void;
+}
+
+/** Both actions require a form that has passed validation. */
+export function useManualEntryActions(
+  { releaseDraft, visitor: enteredVisitor }: ManualEntryForm,
+  { watchlistMatches }: AdmissionChecks,
+): ManualEntryActions {
+  const runtime = useRuntime();
+  const navigation = useNavigation<AppNavigation>();
+  const { confirmAdmission } = useFinishEntry();
+  const [visitId] = useState(() => createUuid());
+  // A note can remain from a name or plate that the guard has since corrected.
+  const visitor =
+    watchlistMatches.length > 0 ? enteredVisitor : { ...enteredVisitor, watchlistNote: undefined };
+
+  return {
+    async admitByOverride(overrideNote) {
+      await admitWithoutCode(runtime, visitor, { approval: 'override', id: visitId, overrideNote });
+      releaseDraft();
+      void runtime.persistence.flushAll();
+      confirmAdmission(visitor.visitorName);
+    },
+    startRequest() {
+      releaseDraft();
+      navigation.replace('WalkIn', { walkInId: askHost(runtime, visitor) });
+    },
+  };
+}

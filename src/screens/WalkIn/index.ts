@@ -1,0 +1,3 @@
+export * from './ManualEntryScreen';
+export * from './OpenWalkIns';
+export * from './WalkInScreen';

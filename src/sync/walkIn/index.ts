@@ -1,0 +1,5 @@
+export * from './approvalRequests';
+export * from './getWalkInState';
+export * from './observeHostAnswers';
+export * from './walkInDrafts';
+export * from './walkInRecords';
