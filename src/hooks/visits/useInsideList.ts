@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import type { Site, Visit } from '@domain';
 
@@ -7,6 +7,7 @@ import { filterBySearchQuery, selectInsideVisits, selectSite } from '@/store';
 import { isOverstay } from '@domain';
 
 interface InsideList {
+  clearFilters: () => void;
   insideCount: number;
   isLoaded: boolean;
   isOverstayOnly: boolean;
@@ -42,7 +43,13 @@ export function useInsideList(): InsideList {
     [query, searchedVisits],
   );
 
+  const clearFilters = useCallback(() => {
+    setQuery('');
+    setIsOverstayOnly(false);
+  }, []);
+
   return {
+    clearFilters,
     insideCount: visits.length,
     isLoaded,
     isOverstayOnly,

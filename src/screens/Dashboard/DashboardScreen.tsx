@@ -25,7 +25,7 @@ import { OpenWalkIns } from '@/screens/WalkIn';
 
 import { RecentActivity } from './RecentActivity';
 
-/** Below this window height, divided by the font scale, the action buttons shrink. */
+/** Below this window height, divided by the font scale, the counters and buttons shrink. */
 const MIN_REGULAR_HEIGHT = 720;
 
 export function DashboardScreen({ navigation }: TabRouteProps<'Dashboard'>): ReactElement {
@@ -63,6 +63,7 @@ export function DashboardScreen({ navigation }: TabRouteProps<'Dashboard'>): Rea
           <OpenWalkIns />
           <CounterGrid
             counts={counts}
+            isCompact={isCompact}
             isOffline={syncStatus.isOffline}
             onPress={{
               activeAlerts: openAlerts,

@@ -1,10 +1,11 @@
-import type { ListRenderItem } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
+import { useNavigationState } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -29,10 +30,21 @@ import { isOverstay } from '@domain';
 export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElement {
   const { t } = useTranslation(['visits', 'common']);
   const list = useInsideList();
-  const { insideCount, isLoaded, listedVisits, nowMs, site } = list;
+  const { clearFilters, insideCount, isLoaded, isOverstayOnly, listedVisits, nowMs, query, site } =
+    list;
   const isOffline = useStoreSelector(selectIsOffline);
   const pendingVisits = useStoreSelector(selectPendingRecords).visits;
   const timeFormatter = useTimeFormatter();
+  const listRef = useRef<FlashListRef<Visit>>(null);
+  const isSelectedTab = useNavigationState(
+    ({ index, routeNames }) => routeNames[index] === 'Inside',
+  );
+
+  // The search for one visitor must not hide the next one, but it survives Back from Exit.
+  useEffect(() => clearFilters(), [clearFilters, isSelectedTab]);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [isOverstayOnly, query]);
 
   const openExit = useCallback(
     (visitId: string) => navigation.navigate('Exit', { visitId }),
@@ -51,11 +63,6 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
     />
   );
 
-  function clearFilters(): void {
-    list.setQuery('');
-    list.setIsOverstayOnly(false);
-  }
-
   return (
     <TabScreen
       count={isLoaded ? insideCount : undefined}
@@ -71,22 +78,18 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
       isScrollable={false}
       title={t('common:tabs.inside')}
     >
-      <SearchField
-        onChangeText={list.setQuery}
-        placeholder={t('inside.search')}
-        value={list.query}
-      />
+      <SearchField onChangeText={list.setQuery} placeholder={t('inside.search')} value={query} />
       {list.overstayCount > 0 && (
         <ChipRow>
           <Chip
-            isSelected={!list.isOverstayOnly}
+            isSelected={!isOverstayOnly}
             label={t('inside.all')}
             onPress={() => list.setIsOverstayOnly(false)}
             role="radio"
           />
           <Chip
             icon={ClockAlert}
-            isSelected={list.isOverstayOnly}
+            isSelected={isOverstayOnly}
             label={t('inside.overstayFilter', { total: list.overstayCount })}
             onPress={() => list.setIsOverstayOnly(true)}
             role="radio"
@@ -110,6 +113,7 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
         }
         // Anchoring would keep a new first row, or the start of a cleared search, out of view.
         maintainVisibleContentPosition={{ disabled: true }}
+        ref={listRef}
         renderItem={renderVisit}
       />
     </TabScreen>

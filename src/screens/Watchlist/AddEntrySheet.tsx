@@ -17,7 +17,7 @@ interface AddEntrySheetProps {
 export function AddEntrySheet({ isOffline, onClose }: AddEntrySheetProps): ReactElement {
   const { t } = useTranslation(['watchlist', 'common']);
   const { control, failure, submit, validateReason, validateValue } = useWatchlistForm(onClose);
-  const { field: kindField } = useController({ control, name: 'kind' });
+  const { field: kindField } = useController({ control, name: 'kind', rules: { deps: 'value' } });
   const kind = kindField.value;
 
   return (

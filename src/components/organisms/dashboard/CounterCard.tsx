@@ -16,6 +16,8 @@ interface CounterCardProps {
   /** Null until the counted records have been downloaded. */
   count: number | null;
   icon: IconComponent;
+  /** Moves the icon to the corner, which leaves the label the full width. */
+  isCompact: boolean;
   isOffline: boolean;
   label: string;
   onPress: () => void;
@@ -25,6 +27,7 @@ interface CounterCardProps {
 export function CounterCard({
   count,
   icon,
+  isCompact,
   isOffline,
   label,
   onPress,
@@ -40,7 +43,7 @@ export function CounterCard({
       aria-busy={isLoading}
       aria-label={`${label}: ${countText ?? unknownText}`}
       onPress={onPress}
-      style={styles.card}
+      style={[styles.card, isCompact && styles.compactCard]}
     >
       <View style={styles.text}>
         {isLoading ? (
@@ -54,7 +57,9 @@ export function CounterCard({
           {label}
         </AppText>
       </View>
-      <IconDisc icon={icon} size={36} tone={tone} />
+      <View style={isCompact && styles.corner}>
+        <IconDisc icon={icon} size={isCompact ? 30 : 36} tone={tone} />
+      </View>
     </Card>
   );
 }
@@ -68,6 +73,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
+  compactCard: { alignItems: 'flex-start', paddingVertical: 6 },
+  corner: { position: 'absolute', right: 10, top: spacing.sm },
   skeleton: { height: typography.counter.lineHeight, justifyContent: 'center' },
   text: { flex: 1 },
 });

@@ -26,11 +26,17 @@ export type CounterName = (typeof COUNTER_ROWS)[number][number]['name'];
 
 interface CounterGridProps {
   counts: Record<CounterName, number | null>;
+  isCompact: boolean;
   isOffline: boolean;
   onPress: Record<CounterName, () => void>;
 }
 
-export function CounterGrid({ counts, isOffline, onPress }: CounterGridProps): ReactElement {
+export function CounterGrid({
+  counts,
+  isCompact,
+  isOffline,
+  onPress,
+}: CounterGridProps): ReactElement {
   const { t } = useTranslation('dashboard');
   return (
     <View style={styles.grid}>
@@ -40,6 +46,7 @@ export function CounterGrid({ counts, isOffline, onPress }: CounterGridProps): R
             <CounterCard
               count={counts[name]}
               icon={icon}
+              isCompact={isCompact}
               isOffline={isOffline}
               key={name}
               label={t(`counters.${name}`)}

@@ -25,7 +25,7 @@ export function DashboardHeader({ badge, siteName, user }: DashboardHeaderProps)
         <AppText numberOfLines={2} role="heading" variant="header">
           {siteName ?? t('appName')}
         </AppText>
-        <AppText numberOfLines={2} tone="secondary" variant="subtitle">
+        <AppText numberOfLines={1} tone="secondary" variant="subtitle">
           {user.displayName} · {t(`roles.${user.role}`)}
         </AppText>
       </View>
