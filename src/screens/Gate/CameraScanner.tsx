@@ -6,15 +6,23 @@ import { useTranslation } from 'react-i18next';
 
 import type { CodeForm } from '@/hooks/gate';
 
-import { BottomSheet, Button, PanicSlotContext, StackScreen } from '@/components';
-import { PausedCamera, ScannerControls, Viewfinder } from '@/components/organisms/gate';
+import { BottomSheet, PanicSlotContext, StackScreen } from '@/components';
+import {
+  CodeActions,
+  CodeField,
+  HeaderScrim,
+  PausedCamera,
+  ScannerControls,
+  Viewfinder,
+} from '@/components/organisms/gate';
 import { useRuntime } from '@/hooks/app';
 import { useCameraActivity, usePassCacheAge } from '@/hooks/gate';
 
-import { CodeEntry } from './CodeEntry';
+import { OfflineCodeNotice } from './OfflineCodeNotice';
 
 export interface ScannerLayoutProps {
   codeForm: CodeForm;
+  isEntry: boolean;
   onBack: () => void;
   /** Absent when scanning to exit. */
   onOpenExpected?: () => void;
@@ -31,6 +39,7 @@ interface CameraScannerProps extends ScannerLayoutProps {
 export function CameraScanner({
   codeForm,
   hasPermission,
+  isEntry,
   onBack,
   onCodeScanned,
   onError,
@@ -51,13 +60,16 @@ export function CameraScanner({
       backdrop={
         hasPermission &&
         !camera.isPaused && (
-          <ScannerView
-            isActive={camera.isActive}
-            isTorchOn={isTorchOn}
-            onCodeScanned={onCodeScanned}
-            onError={onError}
-            onTorchAvailabilityChange={setHasTorch}
-          />
+          <>
+            <ScannerView
+              isActive={camera.isActive}
+              isTorchOn={isTorchOn}
+              onCodeScanned={onCodeScanned}
+              onError={onError}
+              onTorchAvailabilityChange={setHasTorch}
+            />
+            <HeaderScrim />
+          </>
         )
       }
       footer={
@@ -76,15 +88,19 @@ export function CameraScanner({
       {camera.isPaused ? (
         <PausedCamera onResume={camera.resumeCamera} />
       ) : (
-        <Viewfinder detail={onOpenExpected && cacheAge} instruction={t('scanner.instruction')} />
+        <Viewfinder
+          detail={isEntry ? cacheAge : undefined}
+          instruction={t('scanner.instruction')}
+        />
       )}
       <BottomSheet
-        footer={<Button label={t('code.check')} onPress={codeForm.submit} />}
+        footer={<CodeActions onOpenExpected={onOpenExpected} onSubmit={codeForm.submit} />}
         isVisible={codeForm.isSheetVisible}
         onClose={codeForm.closeSheet}
         title={t('scanner.typeCode')}
       >
-        <CodeEntry autoFocus codeForm={codeForm} onOpenExpected={onOpenExpected} />
+        <CodeField autoFocus control={codeForm.control} onSubmit={codeForm.submit} />
+        <OfflineCodeNotice isEntry={isEntry} />
       </BottomSheet>
     </StackScreen>
   );

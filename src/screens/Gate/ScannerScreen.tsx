@@ -39,10 +39,12 @@ export function ScannerScreen({ navigation, route }: StackRouteProps<'Scanner'>)
     navigation.navigate('Expected');
   }
 
+  const isEntry = purpose === 'entry';
   const layout: ScannerLayoutProps = {
     codeForm,
+    isEntry,
     onBack: navigation.goBack,
-    onOpenExpected: purpose === 'entry' ? openExpected : undefined,
+    onOpenExpected: isEntry ? openExpected : undefined,
     title: t(`scanner.${purpose}Title`),
   };
   const remedies = {

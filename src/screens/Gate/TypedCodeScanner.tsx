@@ -1,49 +1,52 @@
 import type { ReactElement } from 'react';
 
-import CalendarCheck from 'lucide-react-native/icons/calendar-check';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { CameraProblem } from '@/components/organisms/gate';
 
-import { ActionBar, Button, IconButton, StackScreen } from '@/components';
-import { CameraProblemView } from '@/components/organisms/gate';
+import { spacing } from '@/assets/theme';
+import { Divider, StackScreen } from '@/components';
+import { CameraProblemView, CodeActions, CodeField } from '@/components/organisms/gate';
 
 import type { ScannerLayoutProps } from './CameraScanner';
 
-import { CodeEntry } from './CodeEntry';
+import { OfflineCodeNotice } from './OfflineCodeNotice';
 
 interface TypedCodeScannerProps extends ScannerLayoutProps {
   onFixProblem: () => unknown;
   problem: CameraProblem;
 }
 
-/** The Scanner without a camera: the cause, its remedy, and the code field. */
+/** The Scanner without a camera. The code field is in the footer, which stays above the keyboard. */
 export function TypedCodeScanner({
   codeForm,
+  isEntry,
   onBack,
   onFixProblem,
   onOpenExpected,
   problem,
   title,
 }: TypedCodeScannerProps): ReactElement {
-  const { t } = useTranslation('gate');
   return (
     <StackScreen
       footer={
-        <ActionBar>
-          <Button label={t('code.check')} onPress={codeForm.submit} />
-        </ActionBar>
-      }
-      headerAccessory={
-        onOpenExpected && (
-          <IconButton icon={CalendarCheck} label={t('actions.expected')} onPress={onOpenExpected} />
-        )
+        <>
+          <Divider />
+          <View style={styles.form}>
+            <CodeField control={codeForm.control} onSubmit={codeForm.submit} />
+            <CodeActions onOpenExpected={onOpenExpected} onSubmit={codeForm.submit} />
+          </View>
+        </>
       }
       onBack={onBack}
       title={title}
     >
+      <OfflineCodeNotice isEntry={isEntry} />
       <CameraProblemView onAction={onFixProblem} problem={problem} />
-      <CodeEntry codeForm={codeForm} onOpenExpected={onOpenExpected} />
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -97,7 +97,6 @@ export const gate = {
     exitTitle: 'Scan to exit',
     instruction: "Point at the visitor's QR code",
     torch: 'Torch',
-    torchOn: 'Torch on',
     typeCode: 'Type code',
   },
   unverified: {
@@ -106,7 +105,7 @@ export const gate = {
   },
   vehicle: {
     companions: 'Companions',
-    invalidCompanions: 'Use a whole number from 0 to {{max}}.',
+    invalidCompanions: 'Use a number from 0 to {{max}}.',
     invalidPlate: 'Use 2 to 10 letters, digits or hyphens.',
     plate: 'Plate',
     platePlaceholder: 'ABC-123',

@@ -9,7 +9,7 @@ export const gate: Translation<typeof english> = {
     expected: 'Visitas esperadas',
     logExit: 'Registrar salida',
     manualEntry: 'Entrada manual',
-    scanNext: 'Escanear otro',
+    scanNext: 'Siguiente',
   },
   admission: {
     admitted: 'Entrada registrada: {{name}}',
@@ -101,7 +101,6 @@ export const gate: Translation<typeof english> = {
     exitTitle: 'Escanear salida',
     instruction: 'Apunta al código QR del visitante',
     torch: 'Linterna',
-    torchOn: 'Encendida',
     typeCode: 'Escribir código',
   },
   unverified: {
@@ -110,7 +109,7 @@ export const gate: Translation<typeof english> = {
   },
   vehicle: {
     companions: 'Acompañantes',
-    invalidCompanions: 'Usa un número entero de 0 a {{max}}.',
+    invalidCompanions: 'Usa un número de 0 a {{max}}.',
     invalidPlate: 'Usa de 2 a 10 letras, dígitos o guiones.',
     plate: 'Placa',
     platePlaceholder: 'ABC-123',

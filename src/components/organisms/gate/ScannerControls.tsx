@@ -4,10 +4,12 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { spacing } from '@/assets/theme';
-import { Button, ButtonRow, Card } from '@/components';
+import type { IconComponent } from '@/components';
+
+import { radii, sizes, spacing } from '@/assets/theme';
+import { AppText, Card, Icon, PressableArea } from '@/components';
+import { createThemedStyles } from '@/utils';
 
 interface ScannerControlsProps {
   hasTorch: boolean;
@@ -17,6 +19,38 @@ interface ScannerControlsProps {
   onTypeCode: () => void;
 }
 
+interface ControlTileProps {
+  icon: IconComponent;
+  isSelected?: boolean;
+  label: string;
+  onPress: () => void;
+}
+
+function ControlTile({ icon, isSelected, label, onPress }: ControlTileProps): ReactElement {
+  const styles = useStyles();
+  const tone = isSelected ? 'background' : 'text';
+  return (
+    <PressableArea
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={[styles.tile, isSelected && styles.selectedTile]}
+    >
+      <Icon icon={icon} size={sizes.headerIcon} tone={tone} />
+      <AppText
+        isCentered
+        maxFontSizeMultiplier={1.3}
+        tone={tone}
+        variant="subtitle"
+        weight="semibold"
+      >
+        {label}
+      </AppText>
+    </PressableArea>
+  );
+}
+
+/** One row in every language, which leaves the height of a small screen to the camera. */
 export function ScannerControls({
   hasTorch,
   isTorchOn,
@@ -25,37 +59,43 @@ export function ScannerControls({
   onTypeCode,
 }: ScannerControlsProps): ReactElement {
   const { t } = useTranslation('gate');
+  const styles = useStyles();
   return (
     <Card style={styles.card}>
-      <ButtonRow>
-        {hasTorch && (
-          <Button
-            icon={Flashlight}
-            label={t(isTorchOn ? 'scanner.torchOn' : 'scanner.torch')}
-            onPress={onToggleTorch}
-            size="medium"
-            variant={isTorchOn ? 'inverse' : 'outline'}
-          />
-        )}
-        <Button
-          icon={Keyboard}
-          label={t('scanner.typeCode')}
-          onPress={onTypeCode}
-          size="medium"
-          variant="outline"
+      {hasTorch && (
+        <ControlTile
+          icon={Flashlight}
+          isSelected={isTorchOn}
+          label={t('scanner.torch')}
+          onPress={onToggleTorch}
         />
-      </ButtonRow>
+      )}
+      <ControlTile icon={Keyboard} label={t('scanner.typeCode')} onPress={onTypeCode} />
       {onOpenExpected && (
-        <Button
-          icon={CalendarCheck}
-          label={t('actions.expected')}
-          onPress={onOpenExpected}
-          size="medium"
-          variant="outline"
-        />
+        <ControlTile icon={CalendarCheck} label={t('actions.expected')} onPress={onOpenExpected} />
       )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { marginHorizontal: spacing.md, padding: spacing.md } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    marginHorizontal: spacing.md,
+    padding: spacing.sm,
+  },
+  selectedTile: { backgroundColor: colors.text },
+  tile: {
+    alignItems: 'center',
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.photo,
+    borderWidth: 1,
+    flexBasis: '30%',
+    flexGrow: 1,
+    gap: spacing.xs,
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+  },
+}));

@@ -27,6 +27,7 @@ export function Viewfinder({ detail, instruction }: ViewfinderProps): ReactEleme
   const styles = useStyles();
   return (
     <View style={styles.viewfinder}>
+      <View style={styles.offset} />
       <View aria-hidden style={styles.frame}>
         {CORNERS.map((corner, index) => (
           <View key={index} style={[styles.corner, corner]} />
@@ -51,6 +52,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.scrim,
     borderRadius: radii.photo,
     gap: 2,
+    marginVertical: spacing.lg,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
@@ -63,6 +65,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     position: 'absolute',
     width: CORNER_SIZE,
   },
-  frame: { flexShrink: 1, height: FRAME_SIZE, width: FRAME_SIZE },
-  viewfinder: { alignItems: 'center', flex: 1, gap: spacing.lg, justifyContent: 'center' },
+  frame: { aspectRatio: 1, flexShrink: 1, height: FRAME_SIZE },
+  // Moves the frame towards the centre of the camera image, and is the first to shrink.
+  offset: { flexShrink: 100, height: CORNER_SIZE },
+  viewfinder: { alignItems: 'center', flex: 1, justifyContent: 'center' },
 }));
