@@ -10,6 +10,7 @@ import type { NetworkConditions } from './createNetworkConditions';
 import type { ProxyRoute } from './types';
 
 import { EMULATOR_HOST, EMULATOR_PORTS } from '../emulators/config';
+import { createChannelTracker } from './createChannelTracker';
 import { forwardGrpcStream } from './forwardGrpcStream';
 import { forwardHttpRequest } from './forwardHttpRequest';
 
@@ -50,9 +51,11 @@ export async function startFaultProxy(
 
 async function startListener(route: ProxyRoute, port = 0): Promise<Closable & { port: number }> {
   const sockets = new Set<Socket>();
+  const channelTracker = createChannelTracker(route.upstreamPort);
   let isDisconnected = false;
 
   const httpServer = createHttpServer({ keepAliveTimeout: 0 }, (request, response) => {
+    channelTracker.trackRequest(request.url ?? '');
     forwardHttpRequest(route, request, response).catch(() => response.destroy());
   });
   const grpcServer = createHttp2Server().on('stream', (stream, headers) =>
@@ -87,7 +90,7 @@ async function startListener(route: ProxyRoute, port = 0): Promise<Closable & { 
   return {
     async close() {
       disconnect();
-      await once(tcpServer.close(), 'close');
+      await Promise.all([once(tcpServer.close(), 'close'), channelTracker.terminateChannels()]);
     },
     disconnect,
     port: (tcpServer.address() as AddressInfo).port,

@@ -8,6 +8,7 @@ import type { Feature } from './features';
 import type { Variant } from './variants';
 
 import { createOtherUsers } from '../browser/createOtherUsers';
+import { deleteSiteRecords } from '../emulators/deleteSiteRecords';
 import { seedCommunity } from '../seed/seedCommunity';
 import { writeContactSheets } from './writeContactSheets';
 
@@ -50,6 +51,7 @@ export async function captureFeature(
     } finally {
       failures.push(...phone.pageErrors.map((error) => `${label}: uncaught ${error.stack}`));
       await phone.close();
+      await deleteSiteRecords(admin.firestore, community.site.id);
     }
   }
 

@@ -12,24 +12,37 @@ import { VARIANTS } from '../screenshots/variants';
 import { reportFailure } from './reportFailure';
 
 interface Options {
+  jobs: string;
   reuseEmulators?: boolean;
   variant?: string[];
 }
 
-async function captureFeatures(features: Feature[], variants: Variant[]): Promise<void> {
+async function captureFeatures(
+  features: Feature[],
+  variants: Variant[],
+  jobCount: string,
+): Promise<void> {
   const preview = await startBrowserPreview();
   const admin = connectAdminSdk();
-  try {
-    for (const variant of variants) {
-      for (const feature of features) {
-        const { failures, sheetPaths } = await captureFeature({ admin, preview }, feature, variant);
-        sheetPaths.forEach((sheetPath) => console.log(sheetPath));
-        for (const failure of failures) {
-          console.error(failure);
-          process.exitCode = 1;
-        }
+  const jobs = variants.flatMap((variant) => features.map((feature) => ({ feature, variant })));
+
+  async function runJobs(): Promise<void> {
+    for (let job = jobs.shift(); job; job = jobs.shift()) {
+      const { failures, sheetPaths } = await captureFeature(
+        { admin, preview },
+        job.feature,
+        job.variant,
+      );
+      sheetPaths.forEach((sheetPath) => console.log(sheetPath));
+      for (const failure of failures) {
+        console.error(failure);
+        process.exitCode = 1;
       }
     }
+  }
+
+  try {
+    await Promise.all(Array.from({ length: Number(jobCount) }, runJobs));
   } finally {
     await preview.close();
     await admin.close();
@@ -43,7 +56,7 @@ async function takeScreenshots(selectors: string[], options: Options): Promise<v
   const variants = VARIANTS.filter(({ name }) => options.variant?.includes(name) ?? true);
   const emulators = options.reuseEmulators ? undefined : await startEmulators();
   try {
-    await captureFeatures(features, variants);
+    await captureFeatures(features, variants, options.jobs);
   } finally {
     await emulators?.stop();
   }
@@ -55,6 +68,7 @@ new Command('npm run screenshots --')
   .addOption(
     new Option('--variant <names...>', '(default: all)').choices(VARIANTS.map(({ name }) => name)),
   )
+  .option('--jobs <count>', 'how many phones run at once', '2')
   .option('--reuse-emulators', 'use the running emulators instead of starting them')
   .action(takeScreenshots)
   .parseAsync()

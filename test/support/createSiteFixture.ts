@@ -10,6 +10,7 @@ import { createSite } from '../../admin/operations/createSite';
 import { saveUnits } from '../../admin/operations/saveUnits';
 import { updateSite } from '../../admin/operations/updateSite';
 import { updateUser } from '../../admin/operations/updateUser';
+import { deleteSiteRecords } from '../../dev/emulators/deleteSiteRecords';
 import { DEV_SIGNING_KEY } from '../../dev/functions/signingKey';
 import { DEV_LOGINS } from '../../dev/logins';
 import { issuePass } from '../../functions/src/operations/issuePass';
@@ -17,6 +18,7 @@ import { revokePass } from '../../functions/src/operations/revokePass';
 import { findRecord, findRecords, getCollection, getReference } from '../../functions/src/records';
 import { ageSession, callAs, createTestUser, getClientAs } from './accounts';
 import { getAdminServices } from './adminServices';
+import { addFileCleanup } from './cleanup';
 import { failPushesTo, getPushesTo } from './pushes';
 
 export type IssuedPass = Awaited<ReturnType<typeof issuePass>>;
@@ -35,6 +37,8 @@ export async function createSiteFixture(options: Partial<Omit<Site, 'id'>> = {})
     }),
     addResident(),
   ]);
+  const deleteRecords = () => deleteSiteRecords(firestore, site.id);
+  addFileCleanup(deleteRecords);
   const unit = await addUnit('A-101', { residents: [resident] });
 
   function addResident(displayName = DEV_LOGINS.resident.displayName) {
@@ -96,6 +100,7 @@ export async function createSiteFixture(options: Partial<Omit<Site, 'id'>> = {})
     addVisit,
     ageSession,
     callAs,
+    deleteRecords,
     disableUser: (user: TestUser) => updateUser(services, user.id, { disabled: true }),
     failPushesTo,
     getClientAs,
