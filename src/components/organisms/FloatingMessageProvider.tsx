@@ -20,7 +20,8 @@ export interface FloatingMessage {
   tone?: 'danger' | 'info' | 'success' | 'warning';
 }
 
-export type ShowFloatingMessage = (message: FloatingMessage) => void;
+/** Replaces the current message. Null only removes it. */
+export type ShowFloatingMessage = (message: FloatingMessage | null) => void;
 
 const CONFIRMATION_DURATION_MS = 2500;
 const PROBLEM_DURATION_MS = 6000;
@@ -56,18 +57,20 @@ export function FloatingMessageProvider({ children }: { children: ReactNode }): 
   const insets = useSafeAreaInsets();
   const hostRef = useRef<FlashMessage>(null);
 
-  const showMessage = useCallback<ShowFloatingMessage>(
-    ({ description, title, tone = 'success' }) => {
-      hostRef.current?.showMessage({
-        description,
-        duration: tone === 'success' ? CONFIRMATION_DURATION_MS : PROBLEM_DURATION_MS,
-        message: title,
-        type: tone,
-      });
-      AccessibilityInfo.announceForAccessibility(description ? `${title}. ${description}` : title);
-    },
-    [],
-  );
+  const showMessage = useCallback<ShowFloatingMessage>((message) => {
+    if (!message) {
+      hostRef.current?.hideMessage();
+      return;
+    }
+    const { description, title, tone = 'success' } = message;
+    hostRef.current?.showMessage({
+      description,
+      duration: tone === 'success' ? CONFIRMATION_DURATION_MS : PROBLEM_DURATION_MS,
+      message: title,
+      type: tone,
+    });
+    AccessibilityInfo.announceForAccessibility(description ? `${title}. ${description}` : title);
+  }, []);
 
   return (
     <FloatingMessageContext value={showMessage}>
