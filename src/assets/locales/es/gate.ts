@@ -97,7 +97,7 @@ export const gate: Translation<typeof english> = {
   passesNotDownloaded: 'Los pases aún no se han descargado',
   passesUpdated: 'Pases actualizados {{age}}',
   scanner: {
-    entryTitle: 'Escanear pase',
+    entryTitle: 'Escanear',
     exitTitle: 'Escanear salida',
     instruction: 'Apunta al código QR del visitante',
     torch: 'Linterna',

@@ -5,7 +5,7 @@ import CarFront from 'lucide-react-native/icons/car-front';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { Chip, Stepper, TextField } from '@/components';
@@ -21,11 +21,16 @@ interface VehicleFieldsProps<Values extends VehicleValues> {
   suggestedPlate?: string;
 }
 
+// At the default text size. Larger text widens both fields, until they stack.
+const COMPANIONS_WIDTH = 140;
+const PLATE_WIDTH = 170;
+
 export function VehicleFields<Values extends VehicleValues>({
   control,
   suggestedPlate,
 }: VehicleFieldsProps<Values>): ReactElement {
   const { t } = useTranslation('gate');
+  const { fontScale } = useWindowDimensions();
   // `Control` is invariant in its values, and only the two vehicle fields are accessed.
   const vehicleControl = control as unknown as Control<VehicleValues>;
   const plate = useController({
@@ -58,7 +63,7 @@ export function VehicleFields<Values extends VehicleValues>({
           placeholder={t('vehicle.platePlaceholder')}
           ref={plate.field.ref}
           returnKeyType="done"
-          style={styles.plate}
+          style={[styles.field, { flexBasis: PLATE_WIDTH * fontScale }]}
           value={plate.field.value}
         />
         <Stepper
@@ -66,7 +71,7 @@ export function VehicleFields<Values extends VehicleValues>({
           label={t('vehicle.companions')}
           max={MAX_COMPANIONS}
           onChangeText={companions.field.onChange}
-          style={styles.companions}
+          style={[styles.field, { flexBasis: COMPANIONS_WIDTH * fontScale }]}
           value={companions.field.value}
         />
       </View>
@@ -84,8 +89,7 @@ export function VehicleFields<Values extends VehicleValues>({
 }
 
 const styles = StyleSheet.create({
-  companions: { flexBasis: 140, flexGrow: 1 },
+  field: { flexGrow: 1, maxWidth: '100%' },
   fields: { gap: spacing.xs },
-  plate: { flexBasis: 170, flexGrow: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
 });
