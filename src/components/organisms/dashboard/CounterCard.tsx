@@ -73,8 +73,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  compactCard: { alignItems: 'flex-start', paddingVertical: 6 },
-  corner: { position: 'absolute', right: 10, top: spacing.sm },
+  compactCard: { alignItems: 'flex-start', paddingBottom: 6, paddingTop: 2 },
+  corner: { position: 'absolute', right: 10, top: 6 },
   skeleton: { height: typography.counter.lineHeight, justifyContent: 'center' },
   text: { flex: 1 },
 });
