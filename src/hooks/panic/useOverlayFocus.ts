@@ -1,10 +1,18 @@
 import { useEffect } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
-/** Dismisses the keyboard, and takes Android's back button from the navigator while mounted. */
+import { useFloatingMessage } from '@/components';
+
+/** Dismisses the keyboard and any floating message, and takes over Android's back button. */
 export function useOverlayFocus(onBack: () => void): void {
+  const showMessage = useFloatingMessage();
+
   useEffect(() => {
     Keyboard.dismiss();
+    showMessage(null);
+  }, [showMessage]);
+
+  useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;

@@ -16,7 +16,7 @@ export const panic: Translation<typeof english> = {
   call: {
     failed: 'Este teléfono no puede llamar',
     failedHint: 'Marca {{phoneNumber}} desde otro teléfono.',
-    label: 'Llamar a emergencias',
+    label: 'Llamar al contacto de emergencia',
   },
   control: {
     action: 'Enviar alerta de pánico',

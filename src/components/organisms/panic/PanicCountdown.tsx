@@ -28,10 +28,11 @@ export function PanicCountdown({
   const { t } = useTranslation(['panic', 'common']);
   useScreenReaderMessage(t('countdown.title'));
 
+  // Send now is where the Dashboard has its panic control, so a repeated press does not cancel.
   const buttons = (
     <View style={styles.buttons}>
-      <Button label={t('common:actions.cancel')} onPress={onCancel} variant="inverse" />
       <Button label={t('countdown.sendNow')} onPress={onSendNow} variant="outline" />
+      <Button label={t('common:actions.cancel')} onPress={onCancel} variant="inverse" />
     </View>
   );
 
