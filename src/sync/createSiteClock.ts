@@ -5,6 +5,8 @@ import { updateClock } from '@/store';
 
 /** The current time, corrected by the server's. Setting the phone's clock back does not affect it. */
 export interface SiteClock {
+  /** A time that has certainly passed, whatever the phone's clock says. */
+  getMinimumNowMs(): number;
   getNowMs(): number;
   /** Stores the time that has certainly passed, so that a restart cannot go back before it. */
   saveProgress(): void;
@@ -19,6 +21,7 @@ export function createSiteClock({ clock }: Device, store: AppStore): SiteClock {
   }
 
   return {
+    getMinimumNowMs,
     getNowMs: () =>
       Math.max(clock.getWallClockMs() + store.getState().clock.offsetMs, getMinimumNowMs()),
     saveProgress() {

@@ -5,7 +5,7 @@ import type { AdmissionResult } from '@domain';
 import { createOwnedDocument } from '@/data/services/ownedDocuments';
 import { uploadPhoto } from '@/data/services/photos';
 import { cacheMissingRecords, cachePasses, cacheRecords, updateStatus } from '@/store';
-import { createExitEvent, createSearchTokens } from '@domain';
+import { createExitEvent, createSearchTokens, MINUTE_MS } from '@domain';
 
 import type { PhotoStore } from '../createPhotoStore';
 import type { ServerConnection } from '../createServerConnection';
@@ -38,11 +38,10 @@ export async function sendOutboxItem(
   services: SenderServices,
   item: OutboxItem,
 ): Promise<() => void> {
-  const { clock, firebase, server, store } = services;
+  const { firebase, server, store } = services;
   switch (item.kind) {
     case 'denial': {
-      // The rules cannot clamp a time from a phone whose clock was ahead, as the functions do.
-      const event = { ...item.payload, at: Math.min(item.payload.at, clock.getNowMs()) };
+      const event = { ...item.payload, at: await clampToServerTime(services, item.payload.at) };
       await createOwnedDocument(firebase, 'accessEvents', {
         ...event,
         searchTokens: createSearchTokens(event),
@@ -65,9 +64,12 @@ export async function sendOutboxItem(
     case 'handover':
       await createOwnedDocument(firebase, 'handoverNotes', item.payload);
       return () => store.dispatch(cacheMissingRecords({ handoverNotes: [item.payload] }));
-    case 'incident':
-      await createOwnedDocument(firebase, 'incidents', item.payload);
-      return () => store.dispatch(cacheMissingRecords({ incidents: [item.payload] }));
+    case 'incident': {
+      const createdAt = await clampToServerTime(services, item.payload.createdAt);
+      const incident = { ...item.payload, createdAt, updatedAt: createdAt };
+      await createOwnedDocument(firebase, 'incidents', incident);
+      return () => store.dispatch(cacheMissingRecords({ incidents: [incident] }));
+    }
     case 'panic':
       await createOwnedDocument(firebase, 'panicAlerts', item.payload, PANIC_TIMEOUT_MS);
       return () => store.dispatch(cacheMissingRecords({ panicAlerts: [item.payload] }));
@@ -75,6 +77,17 @@ export async function sendOutboxItem(
       await sendPhoto(services, item);
       return () => void services.photos.deletePhoto(item.payload.photoKey);
   }
+}
+
+/** The rules cannot clamp the time from a phone whose clock was ahead, as the functions do. */
+async function clampToServerTime(
+  { clock, server }: SenderServices,
+  instantMs: number,
+): Promise<number> {
+  if (instantMs > clock.getMinimumNowMs() + MINUTE_MS) {
+    await server.probe();
+  }
+  return Math.min(instantMs, clock.getNowMs());
 }
 
 async function sendPhoto(

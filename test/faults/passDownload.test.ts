@@ -1,0 +1,85 @@
+import { selectPass, selectPassCount, selectSyncState } from '@/store';
+import { signIn } from '@/sync/session/signIn';
+import { DAY_MS, toDocumentData } from '@domain';
+
+import { addTestCleanup, createSiteFixture, getAdminServices, waitUntil } from '../support';
+import { createPhone } from '../support/phone/createPhone';
+import { createPassRecord } from '../support/records';
+
+async function startSyncedPhone(fixture) {
+  const [guard, phone] = await Promise.all([fixture.addStaff(), createPhone()]);
+  const runtime = await phone.startRuntime();
+  await signIn(runtime, guard.email, guard.password);
+  await waitUntil(() => selectSyncState(runtime.store.getState()) === 'synced');
+  return { phone, runtime };
+}
+
+/** Stores passes with the given `updatedAt`, which the server's own writes would replace. */
+async function storePasses({ site }, fieldsList) {
+  const { firestore } = getAdminServices();
+  const passes = fieldsList.map((fields) => createPassRecord({ ...fields, siteId: site.id }));
+  const batch = firestore.batch();
+  passes.forEach((pass) => batch.set(firestore.doc(`passes/${pass.id}`), toDocumentData(pass)));
+  await batch.commit();
+  return passes;
+}
+
+test('the first download has every page of passes that share one updatedAt', async () => {
+  const fixture = await createSiteFixture();
+  addTestCleanup(fixture.deleteRecords);
+  await storePasses(fixture, Array(1001).fill({ updatedAt: Date.now() - DAY_MS }));
+
+  const { runtime } = await startSyncedPhone(fixture);
+
+  expect(selectPassCount(runtime.store.getState())).toBe(1001);
+});
+
+test('a pass older than 7 days is downloaded only while it is active', async () => {
+  const fixture = await createSiteFixture();
+  const updatedAt = Date.now() - 8 * DAY_MS;
+  const passes = await storePasses(fixture, [{ updatedAt }, { status: 'used', updatedAt }]);
+
+  const { runtime } = await startSyncedPhone(fixture);
+
+  expect(passes.map(({ id }) => selectPass(runtime.store.getState(), id)?.status)).toEqual([
+    'active',
+    undefined,
+  ]);
+});
+
+test('a revocation reaches the cache without a refresh', async () => {
+  const fixture = await createSiteFixture();
+  const { pass } = await fixture.addPass();
+  const { runtime } = await startSyncedPhone(fixture);
+
+  await fixture.revokePass(pass.id);
+
+  await waitUntil(() =>
+    expect(selectPass(runtime.store.getState(), pass.id).status).toBe('revoked'),
+  );
+});
+
+test('a revocation during an outage reaches the cache on reconnection', async () => {
+  const fixture = await createSiteFixture();
+  const { pass } = await fixture.addPass();
+  const { phone, runtime } = await startSyncedPhone(fixture);
+  phone.goOffline();
+  await fixture.revokePass(pass.id);
+
+  phone.goOnline();
+
+  await waitUntil(() =>
+    expect(selectPass(runtime.store.getState(), pass.id).status).toBe('revoked'),
+  );
+});
+
+test('the cache keeps its passes when a sync is attempted offline', async () => {
+  const fixture = await createSiteFixture();
+  await fixture.addPass();
+  const { phone, runtime } = await startSyncedPhone(fixture);
+  phone.goOffline();
+
+  await runtime.syncNow();
+
+  expect(selectPassCount(runtime.store.getState())).toBe(1);
+});

@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+
+import { selectInsideVisits } from '@/store';
+import { selectOwnAlert } from '@/store/selectors/panic';
+import { createScan } from '@/sync/gate/createScan';
+import { reportIncident } from '@/sync/incidents/reportIncident';
+import { startCountdown } from '@/sync/panic/startCountdown';
+import { recordExit } from '@/sync/records/recordExit';
+
+import type { IssuedPass } from '../../support';
+import type { Gate } from './createGate';
+
+import { SAMPLE_JPEG_BASE64 } from '../../../dev/fakes/sampleJpeg';
+import { waitUntil } from '../../support';
+
+/** What the guard was told. `unknown`: the process died first, so the record may or may not exist. */
+export interface ActionRecord {
+  gate: Gate;
+  guardId: string;
+  id?: string;
+  kind?: 'denial' | 'entry' | 'exit' | 'incident' | 'panic';
+  outcome: 'confirmed' | 'refused' | 'unknown';
+  photoKey?: string;
+}
+
+async function scanPass(record: ActionRecord, action, { qrText }: IssuedPass) {
+  const { phone, runtime } = record.gate;
+  const scan = createScan(runtime, qrText);
+  const leaveScreen = scan.start();
+  phone.onProcessExit(leaveScreen);
+  record.id = scan.recordId;
+  try {
+    await waitUntil(() => scan.getState().result.status !== 'checking');
+    const details = { companions: 0, photoKey: record.photoKey };
+    const isDecided = await (action.kind === 'admit'
+      ? scan.admit(details).then((admission) => admission?.outcome === 'admitted')
+      : scan.deny({ reason: 'no_identification' }));
+    if (isDecided) {
+      record.kind = action.kind === 'admit' ? 'entry' : 'denial';
+      return true;
+    }
+    Object.assign(record, { kind: 'denial', photoKey: undefined });
+    await scan.recordRejection();
+    await waitUntil(() => scan.getState().denialState !== 'saving');
+    return scan.getState().denialState === 'recorded';
+  } finally {
+    leaveScreen();
+  }
+}
+
+/** Resolves to whether the screen would confirm the action. Rejects when storage fails. */
+async function runAction(record: ActionRecord, action, passes: IssuedPass[]) {
+  const { runtime } = record.gate;
+  const visits = selectInsideVisits(runtime.store.getState());
+  record.photoKey = action.hasPhoto
+    ? await runtime.photos.savePhoto(SAMPLE_JPEG_BASE64)
+    : undefined;
+
+  if (action.kind === 'panic') {
+    startCountdown(runtime).finish();
+    Object.assign(record, { id: selectOwnAlert(runtime.store.getState()).id, kind: 'panic' });
+    await runtime.persistence.flushRecords();
+    return true;
+  }
+  if (action.kind === 'incident') {
+    Object.assign(record, { id: randomUUID(), kind: 'incident' });
+    const photoKeys = record.photoKey ? [record.photoKey] : [];
+    await reportIncident(runtime, {
+      category: 'damage',
+      description: 'Bent',
+      id: record.id,
+      photoKeys,
+      severity: 'low',
+      title: 'Barrier',
+    });
+    return true;
+  }
+  if (action.kind === 'exit' && visits.length > 0) {
+    const visit = visits[action.visitIndex % visits.length];
+    Object.assign(record, { id: visit.id, kind: 'exit' });
+    return (await recordExit(runtime, visit)).outcome === 'exited';
+  }
+  // With nobody inside, an exit step admits somebody instead.
+  const scanAction =
+    action.kind === 'exit' ? { kind: 'admit', passIndex: action.visitIndex } : action;
+  return scanPass(record, scanAction, passes[scanAction.passIndex % passes.length]);
+}
+
+/** Updates `record` as the action proceeds, so that it is usable if the action never settles. */
+export async function performAction(record: ActionRecord, action, passes: IssuedPass[]) {
+  try {
+    record.outcome = (await runAction(record, action, passes)) ? 'confirmed' : 'refused';
+  } catch (error) {
+    if (!String(error).includes('disk is full')) {
+      throw error;
+    }
+    // A panic alert is sent even when it cannot be stored.
+    record.outcome = record.kind === 'panic' ? 'unknown' : 'refused';
+  }
+}
