@@ -23,6 +23,8 @@ export interface ActionRecord {
   photoKey?: string;
 }
 
+const OUTCOMES_BY_DENIAL_STATE = { failed: 'unknown', none: 'refused', recorded: 'confirmed' };
+
 async function scanPass(record: ActionRecord, action, { qrText }: IssuedPass) {
   const { phone, runtime } = record.gate;
   const scan = createScan(runtime, qrText);
@@ -37,18 +39,19 @@ async function scanPass(record: ActionRecord, action, { qrText }: IssuedPass) {
       : scan.deny({ reason: 'no_identification' }));
     if (isDecided) {
       record.kind = action.kind === 'admit' ? 'entry' : 'denial';
-      return true;
+      return 'confirmed';
     }
     Object.assign(record, { kind: 'denial', photoKey: undefined });
     await scan.recordRejection();
     await waitUntil(() => scan.getState().denialState !== 'saving');
-    return scan.getState().denialState === 'recorded';
+    // Leaving the screen tries a failed automatic denial once more.
+    return OUTCOMES_BY_DENIAL_STATE[scan.getState().denialState];
   } finally {
     leaveScreen();
   }
 }
 
-/** Resolves to whether the screen would confirm the action. Rejects when storage fails. */
+/** Resolves to the outcome that the screen would show. Rejects when storage fails. */
 async function runAction(record: ActionRecord, action, passes: IssuedPass[]) {
   const { runtime } = record.gate;
   const visits = selectInsideVisits(runtime.store.getState());
@@ -60,7 +63,7 @@ async function runAction(record: ActionRecord, action, passes: IssuedPass[]) {
     startCountdown(runtime).finish();
     Object.assign(record, { id: selectOwnAlert(runtime.store.getState()).id, kind: 'panic' });
     await runtime.persistence.flushRecords();
-    return true;
+    return 'confirmed';
   }
   if (action.kind === 'incident') {
     Object.assign(record, { id: randomUUID(), kind: 'incident' });
@@ -73,12 +76,12 @@ async function runAction(record: ActionRecord, action, passes: IssuedPass[]) {
       severity: 'low',
       title: 'Barrier',
     });
-    return true;
+    return 'confirmed';
   }
   if (action.kind === 'exit' && visits.length > 0) {
     const visit = visits[action.visitIndex % visits.length];
     Object.assign(record, { id: visit.id, kind: 'exit' });
-    return (await recordExit(runtime, visit)).outcome === 'exited';
+    return (await recordExit(runtime, visit)).outcome === 'exited' ? 'confirmed' : 'refused';
   }
   // With nobody inside, an exit step admits somebody instead.
   const scanAction =
@@ -89,7 +92,7 @@ async function runAction(record: ActionRecord, action, passes: IssuedPass[]) {
 /** Updates `record` as the action proceeds, so that it is usable if the action never settles. */
 export async function performAction(record: ActionRecord, action, passes: IssuedPass[]) {
   try {
-    record.outcome = (await runAction(record, action, passes)) ? 'confirmed' : 'refused';
+    record.outcome = await runAction(record, action, passes);
   } catch (error) {
     if (!String(error).includes('disk is full')) {
       throw error;
