@@ -68,7 +68,7 @@ export const scenarios: Scenarios = {
       await phone.setOffline(true);
       await pressButton(context, t('incidents:list.new'));
       await fillForm(context);
-      await captureWhenVisible(context, t('incidents:location.located.title'), 'filled');
+      await captureWhenVisible(context, t('incidents:draft.discard'), 'filled');
       await pressButton(context, t('actions.back'));
       await captureWhenVisible(context, t('incidents:draft.continue'), 'list-with-draft');
       await pressButton(context, t('incidents:list.new'));

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import type { StackRouteProps } from '@/navigation/routes';
 
 import { spacing } from '@/assets/theme';
-import { ActionBar, Button, ConfirmSheet, IconButton, Notice, StackScreen } from '@/components';
+import { ActionBar, Button, ConfirmSheet, Notice, StackScreen } from '@/components';
 import { FooterNotice, GpsStatusRow, IncidentFields } from '@/components/organisms/incidents';
 import { useStoreSelector } from '@/hooks/app';
 import { useHasIncidentDraft, useIncidentForm } from '@/hooks/incidents';
@@ -28,6 +28,7 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
   const isOffline = useStoreSelector(selectIsOffline);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const offlineText = isOffline ? t('form.offline') : undefined;
+  const discardAction = { label: t('draft.discard'), onPress: () => setIsConfirmingDiscard(true) };
 
   return (
     <StackScreen
@@ -45,20 +46,12 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
           </ActionBar>
         </>
       }
-      headerAccessory={
-        hasDraft && (
-          <IconButton
-            icon={Trash}
-            label={t('draft.discard')}
-            onPress={() => setIsConfirmingDiscard(true)}
-            tone="secondary"
-          />
-        )
-      }
       onBack={navigation.goBack}
       title={t('form.heading')}
     >
-      {isDraftRestored && <Notice icon={FilePen} message={t('draft.restored')} />}
+      {isDraftRestored && (
+        <Notice action={discardAction} icon={FilePen} message={t('draft.restored')} />
+      )}
       <IncidentFields
         control={control}
         gpsStatus={
@@ -77,6 +70,9 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
           />
         }
       />
+      {hasDraft && !isDraftRestored && (
+        <Button {...discardAction} icon={Trash} size="medium" variant="dangerOutline" />
+      )}
       <ConfirmSheet
         cancelLabel={t('draft.keep')}
         confirmLabel={t('draft.discardConfirm')}

@@ -17,7 +17,7 @@ export const incidents = {
     discardMessage: 'The text and photos are deleted from this phone. Nothing is reported.',
     discardTitle: 'Discard this draft?',
     keep: 'Keep editing',
-    restored: 'Your draft is back. It has not been reported yet.',
+    restored: 'This draft is not reported yet.',
     unsent: 'Not reported yet',
   },
   form: {
@@ -25,7 +25,7 @@ export const incidents = {
     categoryRequired: 'Choose a category.',
     description: 'Description',
     descriptionPlaceholder: 'What did you see, and who was involved?',
-    hasErrors: 'Check the fields marked above.',
+    hasErrors: 'Check the marked fields.',
     heading: 'New incident',
     highSeverityHint: 'A high-severity incident alerts your supervisors.',
     offline: "You're offline. It is sent when you reconnect.",

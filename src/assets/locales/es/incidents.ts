@@ -20,7 +20,7 @@ export const incidents: Translation<typeof english> = {
     discardMessage: 'El texto y las fotos se borran de este teléfono. No se reporta nada.',
     discardTitle: '¿Descartar este borrador?',
     keep: 'Seguir editando',
-    restored: 'Recuperamos tu borrador. Aún no se ha reportado.',
+    restored: 'Este borrador aún no se ha reportado.',
     unsent: 'Aún sin reportar',
   },
   form: {
@@ -28,7 +28,7 @@ export const incidents: Translation<typeof english> = {
     categoryRequired: 'Elige una categoría.',
     description: 'Descripción',
     descriptionPlaceholder: '¿Qué viste y quién participó?',
-    hasErrors: 'Revisa los campos marcados arriba.',
+    hasErrors: 'Revisa los campos marcados.',
     heading: 'Nuevo incidente',
     highSeverityHint: 'Un incidente de gravedad alta avisa a tus supervisores.',
     offline: 'Sin conexión. Se enviará al reconectar.',
