@@ -20,7 +20,12 @@ export function Avatar({ name, size = 40 }: AvatarProps): ReactElement {
   }
   return (
     <Disc size={size} tone="accent">
-      <AppText allowFontScaling={false} tone="accent" variant="label" weight="bold">
+      <AppText
+        allowFontScaling={false}
+        tone="accent"
+        variant={size > 56 ? 'title' : 'label'}
+        weight="bold"
+      >
         {initials}
       </AppText>
     </Disc>
