@@ -75,7 +75,7 @@ export const session = {
     clockBehind: "This phone's clock is {{duration}} behind",
     clockHint: 'Gatelight corrects for it. Turn on automatic time in the phone settings.',
     enterPassword: 'Enter password',
-    expiryHint: 'Renew it now so the app does not lock at the gate.',
+    expiryHint: 'Renew it so the app stays unlocked.',
     expiryTitle: 'Your session ends at {{time}}',
     passwordHint: 'Your work is saved on this phone and is sent after that.',
     passwordTitle: 'Enter your password to keep syncing',

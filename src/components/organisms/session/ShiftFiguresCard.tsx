@@ -35,7 +35,7 @@ export function ShiftFiguresCard({ figures }: { figures: ShiftFigures }): ReactE
         const value = formatNumber(figures[name], i18n.language);
         return (
           <View accessible aria-label={`${label}: ${value}`} key={name} style={styles.figure}>
-            <IconDisc icon={icon} size={36} tone={figures[name] > 0 ? tone : 'secondary'} />
+            <IconDisc icon={icon} size={40} tone={figures[name] > 0 ? tone : 'secondary'} />
             <View style={styles.text}>
               <AppText variant="title">{value}</AppText>
               <AppText maxFontSizeMultiplier={1.3} tone="secondary" variant="caption">
@@ -52,7 +52,7 @@ export function ShiftFiguresCard({ figures }: { figures: ShiftFigures }): ReactE
 const styles = StyleSheet.create({
   card: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
   figure: {
-    alignItems: 'center',
+    alignItems: 'flex-start',
     flexBasis: '45%',
     flexDirection: 'row',
     flexGrow: 1,
