@@ -69,7 +69,7 @@ export const incidents: Translation<typeof english> = {
     located: { title: 'Posición GPS agregada' },
     locating: { hint: 'No hace falta que esperes.', title: 'Buscando tu posición…' },
     no_fix: { hint: 'Escribe dónde ocurrió.', title: 'Sin señal de GPS' },
-    placeholder: 'Edificio, piso o referencia',
+    placeholder: 'Edificio o zona',
     refresh: 'Actualizar la posición GPS',
     refreshFailed: 'No se encontró una posición nueva',
     settings: 'Ajustes',
