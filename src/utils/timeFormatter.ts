@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { DateTime, IANAZone } from 'luxon';
+import { DateTime, Info } from 'luxon';
 
 import type { Pass } from '@domain';
 
@@ -57,7 +57,7 @@ function padTwoDigits(value: number): string {
 
 /** Returns a function that shifts an instant so that its UTC fields read as time in `timezone`. */
 function createZoneConverter(timezone: string): (instantMs: number) => Date {
-  const zone = IANAZone.create(timezone);
+  const zone = Info.normalizeZone(timezone);
   // Each offset lookup calls Intl, which is too slow on Hermes to repeat for every list row.
   const offsetsMs = new Map<number, number>();
 

@@ -88,3 +88,9 @@ test.each([
 test('formatElapsedSeconds pads the seconds', () => {
   expect(english.formatElapsedSeconds(65_900)).toBe('1:05');
 });
+
+test("formatTime uses the phone's timezone until the site is known", () => {
+  const { formatTime } = createTimeFormatter(createI18n('en').t, 'system');
+
+  expect(formatTime(new Date(2027, 0, 15, 9, 30).getTime())).toBe('09:30');
+});
