@@ -21,8 +21,8 @@ export interface HistoryFilters {
 }
 
 const PRESET_DAYS_AGO: Record<DatePreset, { from: number; to: number }> = {
-  last7Days: { from: 6, to: 0 },
   last30Days: { from: 29, to: 0 },
+  last7Days: { from: 6, to: 0 },
   today: { from: 0, to: 0 },
   yesterday: { from: 1, to: 1 },
 };

@@ -35,6 +35,15 @@ export function PhotoField({
 
   return (
     <View style={styles.field}>
+      {/* Above the control, because the space below it may be scrolled out of view. */}
+      {problem && (
+        <Notice
+          action={problem === 'permission_denied' ? settingsAction : undefined}
+          message={t(`problems.${problem}.message`)}
+          title={t(`problems.${problem}.title`)}
+          tone="danger"
+        />
+      )}
       {maxCount > 1 && (
         <PhotoTileRow
           isBusy={isCapturing}
@@ -57,14 +66,6 @@ export function PhotoField({
         ) : (
           <PhotoPrompt isBusy={isCapturing} isRequired={isRequired} onPress={takePhoto} />
         ))}
-      {problem && (
-        <Notice
-          action={problem === 'permission_denied' ? settingsAction : undefined}
-          message={t(`problems.${problem}.message`)}
-          title={t(`problems.${problem}.title`)}
-          tone="danger"
-        />
-      )}
     </View>
   );
 }

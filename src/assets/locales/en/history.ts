@@ -8,8 +8,8 @@ export const history = {
   },
   datePresets: {
     any: 'Any date',
-    last7Days: 'Last 7 days',
     last30Days: 'Last 30 days',
+    last7Days: 'Last 7 days',
     today: 'Today',
     yesterday: 'Yesterday',
   },

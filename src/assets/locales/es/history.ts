@@ -11,8 +11,8 @@ export const history: Translation<typeof english> = {
   },
   datePresets: {
     any: 'Cualquier fecha',
-    last7Days: 'Últimos 7 días',
     last30Days: 'Últimos 30 días',
+    last7Days: 'Últimos 7 días',
     today: 'Hoy',
     yesterday: 'Ayer',
   },

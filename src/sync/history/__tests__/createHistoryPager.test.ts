@@ -3,7 +3,7 @@ import { mergeHistoryEvents } from '../mergeHistoryEvents';
 
 const PAGE_SIZE = 50;
 
-function createEvents(count, getName = (_index) => 'Marta Gil') {
+function createEvents(count, getName = () => 'Marta Gil') {
   return Array.from({ length: count }, (_, index) => ({
     at: count - index,
     id: `event-${index}`,

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { FakeDatePicker } from '../../../../../dev/fakes/FakeDatePicker';
 import { renderComponent } from '../../../__tests__/renderComponent';
+import { FakeDatePicker } from '../../../../../dev/fakes/FakeDatePicker';
 import { AccessEventRow } from '../AccessEventRow';
 import { DateRangeSheet } from '../DateRangeSheet';
 import { EventFacts, EventNotes } from '../EventFacts';
