@@ -24,5 +24,10 @@ module.exports = mergeConfig(defaultConfig, {
       }
       return defaultConfig.transformer.getTransformOptions(entryFiles, options, getDependencies);
     },
+    minifierConfig: {
+      ...defaultConfig.transformer.minifierConfig,
+      // Firebase repeats one licence header over 300 times. Hermes bytecode keeps no comment.
+      output: { ...defaultConfig.transformer.minifierConfig.output, comments: false },
+    },
   },
 });

@@ -1,3 +1,4 @@
+export * from './alphanumeric';
 export * from './callables';
 export * from './codes';
 export * from './documents';

@@ -1,6 +1,7 @@
+import { getAlphanumericRuns } from './alphanumeric';
 import { normalizeTypedCode } from './typedCodes';
 
-const PLATE_PATTERN = /^(?=.*[\p{L}\p{N}])[\p{L}\p{M}\p{N}-]{2,10}$/u;
+const PLATE_PATTERN = /^[\p{L}\p{M}\p{N}-]{2,10}$/u;
 
 /** Uppercases, removes whitespace, and maps full-width characters and dashes to plain ones. */
 export function normalizePlate(text: string): string {
@@ -9,5 +10,5 @@ export function normalizePlate(text: string): string {
 
 /** `plate` is a normalized plate: 2 to 10 letters, digits or hyphens, in any script. */
 export function isValidPlate(plate: string): boolean {
-  return PLATE_PATTERN.test(plate);
+  return PLATE_PATTERN.test(plate) && getAlphanumericRuns(plate).length > 0;
 }

@@ -1,3 +1,4 @@
+import { getAlphanumericRuns } from './alphanumeric';
 import { MAX_SEARCH_TOKENS } from './limits';
 
 export interface SearchableRecord {
@@ -12,6 +13,8 @@ export interface SearchKey {
   /** Every word of the name and unit, each preceded by one space. */
   words: string;
 }
+
+type SearchMatcher = (key: SearchKey) => boolean;
 
 const MAX_TOKEN_LENGTH = 12;
 
@@ -46,7 +49,7 @@ export function splitFoldedWords(text: string): string[][] {
     .replace(/\p{M}/gu, '')
     .replace(FOLDED_LETTER_PATTERN, (letter) => LETTER_FOLDS[letter] ?? letter)
     .split(/\s+/)
-    .map((word): string[] => word.match(/[\p{L}\p{N}]+/gu) ?? [])
+    .map(getAlphanumericRuns)
     .filter((parts) => parts.length > 0);
 }
 
@@ -66,23 +69,27 @@ export function createSearchKey({ plate, unitLabel, visitorName }: SearchableRec
  * Every word of `query` must be a prefix of a word of the name or unit, or a substring of the
  * plate. A word with punctuation matches either joined or part by part.
  */
-export function createSearchMatcher(query: string): (key: SearchKey) => boolean {
-  const wordMatchers = splitFoldedWords(query).map(createWordMatcher);
-  return (key) => wordMatchers.every((matchesWord) => matchesWord(key));
+export function createSearchMatcher(query: string): SearchMatcher {
+  return combineMatchers(splitFoldedWords(query).map(createWordMatcher));
 }
 
-function createWordMatcher(parts: string[]): (key: SearchKey) => boolean {
+function createWordMatcher(parts: string[]): SearchMatcher {
   const matchesJoined = createTermMatcher(parts.join(''));
   if (parts.length === 1) {
     return matchesJoined;
   }
-  const partMatchers = parts.map(createTermMatcher);
-  return (key) => matchesJoined(key) || partMatchers.every((matchesPart) => matchesPart(key));
+  const matchesParts = combineMatchers(parts.map(createTermMatcher));
+  return (key) => matchesJoined(key) || matchesParts(key);
 }
 
-function createTermMatcher(term: string): (key: SearchKey) => boolean {
+function createTermMatcher(term: string): SearchMatcher {
   const wordPrefix = ` ${term}`;
-  return (key) => key.words.includes(wordPrefix) || key.plate.includes(term);
+  return ({ plate, words }) => words.includes(wordPrefix) || (plate !== '' && plate.includes(term));
+}
+
+/** Requires all of `matchers`. Unlike `every`, it allocates no closure for each record. */
+function combineMatchers([first = () => true, ...rest]: SearchMatcher[]): SearchMatcher {
+  return rest.reduce((left, right) => (key) => left(key) && right(key), first);
 }
 
 export function matchesSearchQuery(record: SearchableRecord, query: string): boolean {

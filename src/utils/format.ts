@@ -1,5 +1,7 @@
 import type { Coordinates } from '@domain';
 
+import { getAlphanumericRuns } from '@domain';
+
 // Five decimals resolve about one metre.
 const COORDINATE_DECIMALS = 5;
 
@@ -17,7 +19,7 @@ export function getInitials(name: string): string {
   const initials = name
     .normalize('NFC')
     .split(/\s+/)
-    .flatMap((word) => word.match(/[\p{L}\p{N}]/u)?.[0] ?? []);
+    .flatMap((word) => [...getAlphanumericRuns(word).join('')].slice(0, 1));
   const [first = '', ...rest] = initials;
   return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
 }

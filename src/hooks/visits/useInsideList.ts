@@ -3,7 +3,8 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Site, Visit } from '@domain';
 
 import { useNowMs, useStoreSelector } from '@/hooks/app';
-import { filterBySearchQuery, selectInsideVisits, selectSite } from '@/store';
+import { filterBySearchQuery, selectSite } from '@/store';
+import { selectSearchableVisits } from '@/store/selectors/visits';
 import { isOverstay } from '@domain';
 
 interface InsideList {
@@ -22,7 +23,7 @@ interface InsideList {
 }
 
 export function useInsideList(): InsideList {
-  const visits = useStoreSelector(selectInsideVisits);
+  const visits = useStoreSelector(selectSearchableVisits);
   const site = useStoreSelector(selectSite);
   const isLoaded = useStoreSelector((state) => state.cache.loadedCollections.visits ?? false);
   const nowMs = useNowMs();

@@ -12,9 +12,13 @@ import type { AccessEvent } from '@domain';
 import { IconDisc, ListRow, ListSkeleton } from '@/components';
 import { AccessEventRow } from '@/components/organisms/history';
 import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
-import { selectIsOffline, selectPendingRecords, selectRecentEvents } from '@/store';
+import {
+  LATEST_EVENT_COUNT,
+  selectIsOffline,
+  selectLatestEvents,
+  selectPendingRecords,
+} from '@/store';
 
-const MAX_ROW_COUNT = 5;
 /** A row with a one-line title at a font scale of 1. Taller rows make the parent scroll. */
 const ROW_HEIGHT = 64;
 
@@ -27,7 +31,7 @@ export function RecentActivity({
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation<AppNavigation>();
   const { fontScale } = useWindowDimensions();
-  const recentEvents = useStoreSelector(selectRecentEvents);
+  const latestEvents = useStoreSelector(selectLatestEvents);
   const pendingEvents = useStoreSelector(selectPendingRecords).events;
   const isLoaded = useStoreSelector((state) => state.cache.loadedCollections.accessEvents);
   const isOffline = useStoreSelector(selectIsOffline);
@@ -39,11 +43,11 @@ export function RecentActivity({
   );
 
   const rowHeight = ROW_HEIGHT * Math.max(1, fontScale);
-  const rowCount = Math.min(MAX_ROW_COUNT, Math.floor(availableHeight / rowHeight));
+  const rowCount = Math.min(LATEST_EVENT_COUNT, Math.floor(availableHeight / rowHeight));
   if (rowCount < 1) {
     return null;
   }
-  const events = recentEvents.slice(0, rowCount);
+  const events = latestEvents.slice(0, rowCount);
   if (events.length === 0 && !isLoaded) {
     return isOffline ? null : <ListSkeleton rowCount={rowCount} />;
   }

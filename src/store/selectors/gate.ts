@@ -2,11 +2,11 @@ import { createSelector } from '@reduxjs/toolkit';
 
 import type { AccessEvent, Movement, TimeRange, Visit } from '@domain';
 
-import { getExitEventId } from '@domain';
-
 import type { AppState } from '../createStore';
 
 import { selectPendingRecords } from './pendingRecords';
+
+export const LATEST_EVENT_COUNT = 5;
 
 export type MovementCounts = Record<Movement, number>;
 
@@ -14,9 +14,41 @@ function selectCachedEvents(state: AppState): Record<string, AccessEvent> {
   return state.cache.accessEvents;
 }
 
+function selectCachedVisits(state: AppState): Record<string, Visit> {
+  return state.cache.visits;
+}
+
+function selectToday(state: AppState): TimeRange | null {
+  return state.status.today;
+}
+
+// What depends only on the cache is memoized separately, so that Admit does not recompute it.
 const selectSortedCachedEvents = createSelector([selectCachedEvents], (events) =>
   Object.values(events).sort(compareEvents),
 );
+
+const selectCachedTodayCounts = createSelector(
+  [selectSortedCachedEvents, selectToday],
+  countMovements,
+);
+
+const selectCachedExitVisitIds = createSelector(
+  [selectSortedCachedEvents],
+  (events) =>
+    new Set(events.filter(({ movement }) => movement === 'exit').map(({ visitId }) => visitId)),
+);
+
+const selectCachedInsideVisits = createSelector(
+  [selectCachedVisits, selectCachedExitVisitIds],
+  (visits, exitVisitIds) =>
+    Object.values(visits)
+      .filter(({ id, state }) => state === 'inside' && !exitVisitIds.has(id))
+      .sort(compareVisits),
+);
+
+function compareVisits(left: Visit, right: Visit): number {
+  return right.entryAt - left.entryAt;
+}
 
 /** Newest first. A missed exit has the time of the entry that closed it, and lists below it. */
 export function compareEvents(left: AccessEvent, right: AccessEvent): number {
@@ -39,18 +71,26 @@ export const selectRecentEvents = createSelector(
   (pendingEvents, cachedEvents) => [...pendingEvents, ...cachedEvents].sort(compareEvents),
 );
 
+/** The first LATEST_EVENT_COUNT of `selectRecentEvents`, without merging the whole lists. */
+export const selectLatestEvents = createSelector(
+  [selectPendingEvents, selectSortedCachedEvents],
+  (...eventLists) =>
+    eventLists
+      .flatMap((events) => events.slice(0, LATEST_EVENT_COUNT))
+      .sort(compareEvents)
+      .slice(0, LATEST_EVENT_COUNT),
+);
+
 /** The cached and pending visits that have no exit, newest first. */
 export const selectInsideVisits = createSelector(
-  [(state: AppState) => state.cache.visits, selectCachedEvents, selectPendingRecords],
-  (cachedVisits, cachedEvents, pending) => {
-    const pendingVisits = [...pending.visits.values()].filter(({ id }) => !cachedVisits[id]);
-    return [...Object.values(cachedVisits), ...pendingVisits]
-      .filter(({ id, state }) => {
-        const exitEventId = getExitEventId(id);
-        return state === 'inside' && !cachedEvents[exitEventId] && !pending.events.has(exitEventId);
-      })
-      .sort((left, right) => right.entryAt - left.entryAt);
-  },
+  [selectCachedVisits, selectCachedInsideVisits, selectCachedExitVisitIds, selectPendingRecords],
+  (cachedVisits, cachedInsideVisits, cachedExitVisitIds, pending) =>
+    [...pending.visits.values()]
+      .filter(({ id }) => !cachedVisits[id] && !cachedExitVisitIds.has(id))
+      .reverse()
+      .concat(cachedInsideVisits)
+      .filter(({ id }) => !pending.exitVisitIds.has(id))
+      .sort(compareVisits),
 );
 
 export function selectInsideVisitOfPass(state: AppState, passId: string): Visit | undefined {
@@ -76,6 +116,13 @@ export function countMovements(events: AccessEvent[], range: TimeRange | null): 
 }
 
 export const selectTodayCounts = createSelector(
-  [selectRecentEvents, (state: AppState) => state.status.today],
-  countMovements,
+  [selectCachedTodayCounts, selectPendingEvents, selectToday],
+  (cachedCounts, pendingEvents, today): MovementCounts => {
+    const pendingCounts = countMovements(pendingEvents, today);
+    return {
+      denied: cachedCounts.denied + pendingCounts.denied,
+      entry: cachedCounts.entry + pendingCounts.entry,
+      exit: cachedCounts.exit + pendingCounts.exit,
+    };
+  },
 );

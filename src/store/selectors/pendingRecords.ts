@@ -39,9 +39,10 @@ export const selectPendingRecords = createSelector(
   [selectOutboxItems, selectSessionUser],
   (items, user) => {
     const events = new Map<string, AccessEvent>();
+    const exitVisitIds = new Set<string | undefined>();
     const visits = new Map<string, Visit>();
     if (!user) {
-      return { events, visits };
+      return { events, exitVisitIds, visits };
     }
     for (const item of items) {
       let records = expectedRecordsByPayload.get(item.payload);
@@ -51,11 +52,14 @@ export const selectPendingRecords = createSelector(
       }
       for (const event of records.events) {
         events.set(event.id, event);
+        if (event.movement === 'exit') {
+          exitVisitIds.add(event.visitId);
+        }
       }
       if (records.visit) {
         visits.set(records.visit.id, records.visit);
       }
     }
-    return { events, visits };
+    return { events, exitVisitIds, visits };
   },
 );

@@ -2,6 +2,6 @@
 export function sortByKey<Item>(items: Item[], getKey: (item: Item) => string): Item[] {
   return items
     .map((item) => ({ item, key: getKey(item) }))
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
+    .sort((left, right) => (left.key < right.key ? -1 : Number(left.key > right.key)))
     .map(({ item }) => item);
 }

@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+
 import type { AccessEvent, Visit } from '@domain';
 
 import { getExitEventId } from '@domain';
@@ -6,6 +8,13 @@ import type { AppState } from '../createStore';
 
 import { selectInsideVisits } from './gate';
 import { selectPendingRecords } from './pendingRecords';
+import { getSearchKey } from './searchKeys';
+
+/** `selectInsideVisits`, with the search keys computed in advance of the first keystroke. */
+export const selectSearchableVisits = createSelector([selectInsideVisits], (visits) => {
+  visits.forEach(getSearchKey);
+  return [...visits];
+});
 
 export function selectInsideVisit(state: AppState, visitId: string): undefined | Visit {
   return selectInsideVisits(state).find(({ id }) => id === visitId);
