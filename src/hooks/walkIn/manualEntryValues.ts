@@ -5,6 +5,7 @@ import type { WalkInVisitor } from '@/store/selectors/walkIns';
 import { DEFAULT_VEHICLE_VALUES, parseVehicleValues } from '@/components/organisms/gate';
 import { selectPass } from '@/store';
 import { foldText } from '@domain';
+import { normalizeLine } from '@/utils';
 
 /** The fields as typed; an empty string means absent. Part of the stored format. */
 export interface ManualEntryValues extends VehicleValues {
@@ -24,10 +25,6 @@ export const BLANK_VALUES: ManualEntryValues = {
   watchlistNote: '',
 };
 
-export function normalizeName(text: string): string {
-  return text.trim().replace(/\s+/g, ' ');
-}
-
 /** The pass applies only while the name and unit are those of its holder. */
 export function selectEnteredVisitor(state: AppState, values: ManualEntryValues): WalkInVisitor {
   const { passId, photoKey, unitId, visitorName, watchlistNote } = values;
@@ -40,7 +37,7 @@ export function selectEnteredVisitor(state: AppState, values: ManualEntryValues)
     photoKey: photoKey || undefined,
     unitId,
     unitLabel: state.cache.units[unitId]?.label ?? (isPassHolder ? pass.unitLabel : ''),
-    visitorName: normalizeName(visitorName),
+    visitorName: normalizeLine(visitorName),
     watchlistNote,
   };
 }

@@ -10,7 +10,7 @@ import { admitWithoutCode, askHost } from '@/sync/walkIn';
 import type { AdmissionChecks } from './useAdmissionChecks';
 import type { ManualEntryForm } from './useManualEntryForm';
 
-import { useFinishEntry } from './useFinishEntry';
+import { useFinishEntry } from '@/hooks/gate';
 
 interface ManualEntryActions {
   /** Rejects when storage fails. */

@@ -14,7 +14,7 @@ import {
   updateWalkIn,
 } from '@/sync/walkIn';
 
-import { useFinishEntry } from './useFinishEntry';
+import { useFinishEntry } from '@/hooks/gate';
 
 export interface WalkInActions {
   /** Rejects when storage fails. */

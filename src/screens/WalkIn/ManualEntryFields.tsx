@@ -9,11 +9,12 @@ import { FormTextField } from '@/components';
 import { VehicleFields } from '@/components/organisms/gate';
 import { ExpectedPassNotice, VisitorSuggestions } from '@/components/organisms/walkIn';
 import { WatchlistWarning } from '@/components/organisms/watchlist';
-import { normalizeName, useVisitorSuggestions } from '@/hooks/walkIn';
+import { useVisitorSuggestions } from '@/hooks/walkIn';
 import { PhotoField } from '@/screens/Photos';
 import { foldText, MAX_NAME_LENGTH } from '@domain';
 
 import { UnitPicker } from './UnitPicker';
+import { normalizeLine } from '@/utils';
 
 interface ManualEntryFieldsProps {
   checks: AdmissionChecks;
@@ -31,7 +32,7 @@ export function ManualEntryFields({
   const suggestions = <VisitorSuggestions entries={entries} onSelect={applySuggestion} />;
 
   function validateName(text: string): string | true {
-    if (normalizeName(text).length > MAX_NAME_LENGTH) {
+    if (normalizeLine(text).length > MAX_NAME_LENGTH) {
       return t('common:fields.tooLong', { max: MAX_NAME_LENGTH });
     }
     return foldText(text) !== '' || t('form.nameRequired');

@@ -35,7 +35,8 @@ export function ManualEntryScreen({
   const checks = useAdmissionChecks(entry.visitor);
   const prefill = useVisitorPrefill(entry, route.params);
   const { admitByOverride, startRequest } = useManualEntryActions(entry, checks);
-  const [shouldFocusName] = useState(entry.isBlank && !route.params);
+  const [wasOpenedBlank] = useState(entry.isBlank);
+  const shouldFocusName = wasOpenedBlank && !route.params;
   const [openSheet, setOpenSheet] = useState<'clear' | 'override'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const { handleSubmit } = entry.form;
@@ -64,6 +65,8 @@ export function ManualEntryScreen({
     <StackScreen
       footer={footer}
       headerAccessory={clearButton}
+      // Resets the scroll position, so that the notice of a newly selected pass is visible.
+      key={route.params?.passId}
       onBack={navigation.goBack}
       title={t('title')}
     >

@@ -12,6 +12,7 @@ import { BottomSheet } from '@/components';
 import { UnitField } from '@/components/organisms/walkIn';
 
 import { UnitSearch } from './UnitSearch';
+import { Keyboard } from 'react-native';
 
 interface UnitPickerProps {
   control: Control<ManualEntryValues>;
@@ -38,11 +39,17 @@ export function UnitPicker({ control, unitLabel }: UnitPickerProps): ReactElemen
     [onChange],
   );
 
+  function openSheet(): void {
+    // iOS would otherwise return the focus to the name field when the sheet closes.
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <UnitField
         error={unitLabel === '' ? fieldState.error?.message : undefined}
-        onPress={() => setIsOpen(true)}
+        onPress={openSheet}
         unitLabel={unitLabel || undefined}
       />
       <BottomSheet

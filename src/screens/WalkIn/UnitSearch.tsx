@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { FlashList } from '@shopify/flash-list';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import House from 'lucide-react-native/icons/house';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -9,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@domain';
 
-import { ListSkeleton, SearchField, StateView } from '@/components';
+import { NotDownloadedView, SearchField, StateView } from '@/components';
 import { UnitRow } from '@/components/organisms/walkIn';
 import { useUnitSearch } from '@/hooks/walkIn';
 
@@ -21,15 +20,13 @@ export function UnitSearch({ onSelect }: { onSelect: (unit: Unit) => void }): Re
 
   function renderEmptyState(): ReactElement {
     if (!isLoaded) {
-      return isOffline ? (
-        <StateView
+      return (
+        <NotDownloadedView
           hint={t('notDownloadedHint')}
-          icon={CloudOff}
+          isOffline={isOffline}
+          rowCount={6}
           title={t('notDownloadedTitle')}
-          tone="warning"
         />
-      ) : (
-        <ListSkeleton rowCount={6} />
       );
     }
     return query.trim() === '' ? (

@@ -3,7 +3,7 @@ import type { Translation } from '../types';
 
 export const walkIn: Translation<typeof english> = {
   actions: {
-    askAgain: 'Volver a consultar',
+    askAgain: 'Reenviar',
     askHost: 'Consultar',
     callHost: 'Llamar',
     cancelRequest: 'Cancelar solicitud',
@@ -45,7 +45,7 @@ export const walkIn: Translation<typeof english> = {
     expired: 'La unidad {{unit}} no respondió en {{minutes}} minutos',
     failed: 'No se pudo confirmar la solicitud. Revisa la conexión y vuelve a consultar.',
     sending: 'Enviando la solicitud a la unidad {{unit}}',
-    unreachable: 'La solicitud no llegó a nadie de la unidad {{unit}}',
+    unreachable: 'Nadie de la unidad {{unit}} recibió la solicitud',
   },
   form: {
     name: 'Nombre del visitante',
@@ -65,10 +65,10 @@ export const walkIn: Translation<typeof english> = {
     presets: {
       delivery: 'Reparto',
       emergencyServices: 'Servicios de emergencia',
-      hostConfirmed: 'El anfitrión confirmó por teléfono',
+      hostConfirmed: 'Confirmado por teléfono',
     },
     reason: 'Motivo',
-    title: 'Admitir sin aprobación del anfitrión',
+    title: 'Admitir sin aprobación',
   },
   pass: {
     notUsed: 'Esta entrada no usará el pase.',
