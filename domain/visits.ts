@@ -3,6 +3,8 @@ import type { AccessEvent, Pass, Site, StaffMember, Visit } from './entities';
 
 import { DEFAULT_MAX_VISIT_HOURS, HOUR_MS } from './limits';
 
+type ExitGuard = Pick<StaffMember, 'displayName' | 'userId'>;
+
 // The server stores what these functions return, and the app shows the same values while an entry
 // or exit is in the outbox. Event ids derive from the visit id, so the two merge by id.
 
@@ -23,7 +25,7 @@ export function createVisit(
   };
 }
 
-export function applyExit(visit: Visit, exit: VisitExit, guard: StaffMember): Visit {
+export function applyExit(visit: Visit, exit: VisitExit, guard: ExitGuard): Visit {
   return {
     ...visit,
     exitAt: Math.max(exit.exitAt, visit.entryAt),
@@ -31,6 +33,7 @@ export function applyExit(visit: Visit, exit: VisitExit, guard: StaffMember): Vi
     exitGuardName: guard.displayName,
     exitId: exit.id,
     exitNote: exit.note,
+    missedExit: undefined,
     state: 'exited',
   };
 }
@@ -39,7 +42,7 @@ export function applyExit(visit: Visit, exit: VisitExit, guard: StaffMember): Vi
  * Returns the earlier open visits on the pass of `newVisit`, closed as missed exits. A second
  * visit on a single-use pass closes nothing, because it may be a second person.
  */
-export function closeMissedVisits(visits: Visit[], newVisit: Visit, guard: StaffMember): Visit[] {
+export function closeMissedVisits(visits: Visit[], newVisit: Visit, guard: ExitGuard): Visit[] {
   if (!newVisit.passId || newVisit.passType === 'single') {
     return [];
   }
@@ -55,6 +58,19 @@ export function closeMissedVisits(visits: Visit[], newVisit: Visit, guard: Staff
       ...applyExit(visit, { exitAt: newVisit.entryAt, id: newVisit.id, visitId: visit.id }, guard),
       missedExit: true,
     }));
+}
+
+/**
+ * Returns `newVisit` closed as a missed exit when its pass has a later visit in `openVisits`, which
+ * happens when an offline entry arrives late. Otherwise returns `newVisit` unchanged.
+ */
+export function closeLateVisit(openVisits: Visit[], newVisit: Visit): Visit {
+  const laterVisit = openVisits.find(({ entryAt }) => entryAt > newVisit.entryAt);
+  if (!laterVisit) {
+    return newVisit;
+  }
+  const guard = { displayName: laterVisit.entryGuardName, userId: laterVisit.entryGuardId };
+  return closeMissedVisits([newVisit], laterVisit, guard)[0] ?? newVisit;
 }
 
 export function createEntryEvent(visit: Visit): AccessEvent {

@@ -100,6 +100,21 @@ describe('a valid pass', () => {
       state: 'exited',
     });
   });
+
+  test('closes a late entry as a missed exit when its pass has a later open visit', async () => {
+    const issuedPass = await gate.addPass({ type: 'permanent' });
+    const laterVisit = await gate.addVisit(gate.guard, { issuedPass });
+    const entry = createVisitEntry(issuedPass, { entryAt: laterVisit.entryAt - HOUR_MS });
+
+    const { events } = await gate.recordEntry(entry);
+
+    expect(events.map(({ movement }) => movement)).toEqual(['entry', 'exit']);
+    expect(await gate.getRecord('visits', entry.id)).toMatchObject({
+      exitAt: laterVisit.entryAt,
+      missedExit: true,
+    });
+    expect((await gate.getRecord('visits', laterVisit.id)).state).toBe('inside');
+  });
 });
 
 describe('concurrency and replay', () => {

@@ -48,6 +48,20 @@ test('reports already_exited for a second exit, and keeps the first', async () =
   expect(await closeVisit(id)).toMatchObject({ outcome: 'already_exited', visit });
 });
 
+test('replaces a missed exit with the logged exit', async () => {
+  const issuedPass = await gate.addPass({ type: 'permanent' });
+  const { id } = await gate.addVisit(gate.guard, { entryAt: Date.now() - 2 * HOUR_MS, issuedPass });
+  await gate.addVisit(gate.guard, { issuedPass });
+  const exitAt = Date.now() - HOUR_MS;
+
+  const { outcome } = await closeVisit(id, { exitAt, note: 'Left on foot' });
+
+  const event = await gate.getRecord('accessEvents', `${id}-exit`);
+  expect(outcome).toBe('closed');
+  expect(event).toMatchObject({ at: exitAt, note: 'Left on foot' });
+  expect(event.missedExit).toBeUndefined();
+});
+
 test('raises an early exitAt to entryAt', async () => {
   const { entryAt, id } = await gate.addVisit(gate.guard);
 

@@ -2,7 +2,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 
 import type { AccessEvent, AdmissionResult, Pass, SupervisorAlert, Unit, Visit } from '@domain';
 
-import { closeMissedVisits, consumePass, createEntryEvent, createExitEvent } from '@domain';
+import {
+  closeLateVisit,
+  closeMissedVisits,
+  consumePass,
+  createEntryEvent,
+  createExitEvent,
+} from '@domain';
 
 import type { StaffContext } from '../defineCallable';
 import type { AdmissionRequest } from './admissionSchema';
@@ -54,9 +60,11 @@ export async function commitAdmission(
 
   const openVisits =
     pass && pass.type !== 'single' ? await findOpenVisits(context, pass.id, transaction) : [];
-  const missedVisits = closeMissedVisits(openVisits, visit, staff);
-  const visits = [visit, ...missedVisits];
-  const events = createEvents(visit, missedVisits);
+  const visits = [
+    closeLateVisit(openVisits, visit),
+    ...closeMissedVisits(openVisits, visit, staff),
+  ];
+  const events = createEvents(visit, visits);
   for (const changedVisit of visits) {
     transaction.set(getReference(firestore, 'visits', changedVisit.id), changedVisit);
   }
@@ -108,11 +116,12 @@ async function readStoredResult(
       .where('exitId', '==', visit.id)
       .where('missedExit', '==', true),
   );
-  const events = createEvents(visit, missedVisits);
-  return { events, outcome: 'admitted', pass, visits: [visit, ...missedVisits] };
+  const visits = [visit, ...missedVisits];
+  return { events: createEvents(visit, visits), outcome: 'admitted', pass, visits };
 }
 
-function createEvents(visit: Visit, missedVisits: Visit[]): AccessEvent[] {
+function createEvents(visit: Visit, changedVisits: Visit[]): AccessEvent[] {
+  const missedVisits = changedVisits.filter(({ missedExit }) => missedExit);
   const events = [createEntryEvent(visit), ...missedVisits.map(createExitEvent)];
   return events.map((event) => ({ ...event, receivedAt: visit.receivedAt }));
 }

@@ -12,7 +12,8 @@ export const closeVisit = defineStaffCallable<'closeVisit'>({
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'visits', exit.visitId);
       const visit = await getSiteRecord(reference, staff.siteId, transaction);
-      if (visit.state === 'exited') {
+      // A missed exit is only inferred, so a logged exit that arrives later replaces it.
+      if (visit.state === 'exited' && !visit.missedExit) {
         return { outcome: visit.exitId === exit.id ? 'closed' : 'already_exited', visit };
       }
       const closedVisit = applyExit(

@@ -46,6 +46,7 @@ const PANIC_STATE_REVISIONS = { acknowledged: 1, resolved: 2, sent: 0 };
 const REVISION_GETTERS: {
   [Name in CachedCollectionName]?: (record: CollectionRecords[Name]) => number;
 } = {
+  accessEvents: ({ missedExit }) => (missedExit ? 0 : 1),
   approvalRequests: ({ state }) => (state === 'pending' ? 0 : 1),
   handoverNotes: ({ readBy }) => readBy.length,
   incidents: ({ statusHistory }) => statusHistory.length,
