@@ -17,6 +17,8 @@ export const PHOTO_JPEG_QUALITY = 0.7;
 export const PHOTO_LONG_EDGE_PX = 1280;
 
 export const APPROVAL_TIMEOUT_MS = 10 * MINUTE_MS;
+/** How long after the host's answer an approval proves an entry. */
+export const APPROVAL_VALIDITY_MS = HOUR_MS;
 export const DEFAULT_MAX_VISIT_HOURS = 12;
 export const PANIC_RESEND_DELAY_MS = 2 * MINUTE_MS;
 export const SESSION_DURATION_MS = 12 * HOUR_MS;

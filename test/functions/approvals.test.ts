@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { APPROVAL_TIMEOUT_MS } from '@domain';
+import { APPROVAL_TIMEOUT_MS, APPROVAL_VALIDITY_MS } from '@domain';
 
 import { callAs } from '../support';
 import { createGateFixture } from './gateFixture';
@@ -152,6 +152,15 @@ describe('admitVisit with approval host', () => {
         createHostEntry(await addAnsweredRequest('approved'), {
           unitId: (await gate.addUnit('D-4')).id,
         }),
+    ],
+    [
+      'an expired approval',
+      async () => {
+        const request = await requestApproval();
+        const respondedAt = Date.now() - APPROVAL_VALIDITY_MS - 1000;
+        await gate.saveRecord('approvalRequests', { ...request, respondedAt, state: 'approved' });
+        return createHostEntry(request);
+      },
     ],
     [
       'a consumed approval',

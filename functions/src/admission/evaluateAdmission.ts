@@ -9,6 +9,7 @@ import type {
 } from '@domain';
 
 import {
+  APPROVAL_VALIDITY_MS,
   createVisit,
   findWatchlistMatches,
   foldText,
@@ -41,7 +42,7 @@ export function evaluateAdmission(
   const entryAt = Math.min(entry.entryAt, nowMs);
   const visitor = entry.approval === 'pass' && pass ? pass : entry;
   const linkedRequest = canLinkRequest(entry, approvalRequest) ? approvalRequest : undefined;
-  const isApprovalUnproven = entry.approval === 'host' && linkedRequest?.state !== 'approved';
+  const isApprovalUnproven = entry.approval === 'host' && !isApprovalValid(linkedRequest, entryAt);
   const photoKey = entry.photoKey && isOwnPhoto(entry.photoKey, staff) ? entry.photoKey : undefined;
 
   const verifiedEntry: VisitEntry = {
@@ -78,6 +79,13 @@ export function evaluateAdmission(
 function getRejectionReasonAtEntry(pass: Pass, entryAt: number): PassRejectionReason | null {
   const isRevokedLater = pass.revokedAt !== undefined && pass.revokedAt > entryAt;
   return getPassRejectionReason(isRevokedLater ? { ...pass, status: 'active' } : pass, entryAt);
+}
+
+function isApprovalValid(request: ApprovalRequest | undefined, entryAt: number): boolean {
+  return (
+    request?.state === 'approved' &&
+    entryAt <= (request.respondedAt ?? request.createdAt) + APPROVAL_VALIDITY_MS
+  );
 }
 
 /**
