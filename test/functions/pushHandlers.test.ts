@@ -3,11 +3,13 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { EMULATOR_CLIENT_ENVIRONMENT } from '../../dev/emulators/config';
-import { pushAdmission } from '../../functions/src/callables/admitVisit';
+import { fieldOverrides } from '../../firestore.indexes.json';
+import { handleAdmission, pushAdmission } from '../../functions/src/callables/admitVisit';
 import { getRecord, getReference } from '../../functions/src/records';
 import { pushHighSeverityIncident } from '../../functions/src/triggers/pushHighSeverityIncident';
 import { pushPanicAlert } from '../../functions/src/triggers/pushPanicAlert';
 import { resendPanicAlert } from '../../functions/src/triggers/resendPanicAlert';
+import { waitUntil } from '../support/waitUntil';
 import { createIncident, createPanicAlert } from './records';
 
 jest.mock('firebase-functions/logger');
@@ -91,6 +93,16 @@ describe('pushPanicAlert', () => {
     expect(send).toHaveBeenCalledTimes(1);
   });
 
+  test('stores the lease with a future value in the field of its TTL policy', async () => {
+    const alert = await addPanicAlert();
+    const { collectionGroup, fieldPath } = fieldOverrides.find(({ ttl }) => ttl);
+
+    await pushPanicAlert(context, alert);
+
+    const lease = await firestore.doc(`${collectionGroup}/panic-${alert.id}`).get();
+    expect(lease.get(fieldPath).toMillis()).toBeGreaterThan(lease.get('expiresAt').toMillis());
+  });
+
   test('takes over the expired lease of a delivery that crashed', async () => {
     const alert = await addPanicAlert();
     await firestore.doc(`triggerLeases/panic-${alert.id}`).set({ expiresAt: new Date(0) });
@@ -169,5 +181,30 @@ describe('pushAdmission', () => {
     finishSend({ deliveredUserIds: [] });
 
     expect(result).toBeUndefined();
+  });
+});
+
+describe('handleAdmission', () => {
+  test('sends the arrival push when the SDK repeats a committed transaction', async () => {
+    const unit = { id: randomUUID(), label: 'A-1', residentUserIds: [randomUUID()], siteId };
+    await getReference(firestore, 'units', unit.id).set(unit);
+    const runTransaction = firestore.runTransaction.bind(firestore);
+    jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (update) => {
+      await runTransaction(update);
+      return runTransaction(update);
+    });
+    const nowMs = Date.now();
+    const staff = { displayName: guard.displayName, role: 'guard', siteId, userId: guard.id };
+    const entry = {
+      approval: 'override',
+      entryAt: nowMs,
+      id: randomUUID(),
+      unitId: unit.id,
+      visitorName: 'Omar Reyes',
+    };
+
+    await handleAdmission({ ...context, nowMs, staff }, { entry, mode: 'record' });
+
+    await waitUntil(() => expect(send).toHaveBeenCalledTimes(1));
   });
 });

@@ -1,8 +1,12 @@
 import * as logger from 'firebase-functions/logger';
 
+import type { AdmissionResult } from '@domain';
+
 import { withTimeout } from '@domain';
 
+import type { AdmissionRequest } from '../admission/admissionSchema';
 import type { CreatedAdmission } from '../admission/commitAdmission';
+import type { StaffContext } from '../defineCallable';
 import type { PushContext } from '../push';
 
 import { admissionSchema } from '../admission/admissionSchema';
@@ -17,17 +21,29 @@ const PUSH_WAIT_MS = 500;
 
 export const admitVisit = defineStaffCallable<'admitVisit'>({
   getActionTime: ({ entry, mode }) => (mode === 'record' ? entry.entryAt : undefined),
-  async handle(context, request) {
-    const { created, result } = await context.firestore.runTransaction((transaction) =>
-      commitAdmission(context, transaction, request),
-    );
-    if (created) {
-      await pushAdmission(context, created);
-    }
-    return result;
-  },
+  handle: handleAdmission,
   schema: admissionSchema,
 });
+
+export async function handleAdmission(
+  context: StaffContext,
+  request: AdmissionRequest,
+): Promise<AdmissionResult> {
+  let created: CreatedAdmission | undefined;
+  const result = await context.firestore.runTransaction(async (transaction) => {
+    const commit = await commitAdmission(context, transaction, request);
+    created = commit.created ?? created;
+    return commit.result;
+  });
+  // When the acknowledgement of a commit is lost, the SDK's next attempt finds a replay.
+  // `receivedAt` tells the visit of this call from that of a concurrent duplicate.
+  const isOwnVisit =
+    result.outcome === 'admitted' && result.visits[0]?.receivedAt === context.nowMs;
+  if (created && isOwnVisit) {
+    await pushAdmission(context, created);
+  }
+  return result;
+}
 
 /** Never rejects: the visit is already stored. */
 export async function pushAdmission(

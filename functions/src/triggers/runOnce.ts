@@ -2,17 +2,21 @@ import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { fromDocumentData, toDocumentData } from '@domain';
+import { DAY_MS, fromDocumentData, toDocumentData } from '@domain';
 
 import { PUSH_TIMEOUT_MS } from '../push';
 
 /** Longer than an operation takes, and shorter than the timeout of a trigger. */
 const LEASE_DURATION_MS = 3 * PUSH_TIMEOUT_MS;
+/** A lease must outlast every redelivery of its event. */
+const LEASE_RETENTION_MS = 7 * DAY_MS;
 const POLL_INTERVAL_MS = 250;
 
 /** Stored in `triggerLeases`, which no client reads or writes. */
 interface TriggerLease {
   completedAt?: number;
+  /** The field of the TTL policy in firestore.indexes.json. */
+  deleteAt: number;
   expiresAt: number;
 }
 
@@ -47,7 +51,11 @@ function acquireLease(reference: DocumentReference): Promise<'acquired' | 'compl
     if (lease && lease.expiresAt > Date.now()) {
       return 'held';
     }
-    transaction.set(reference, toDocumentData({ expiresAt: Date.now() + LEASE_DURATION_MS }));
+    const newLease: TriggerLease = {
+      deleteAt: Date.now() + LEASE_RETENTION_MS,
+      expiresAt: Date.now() + LEASE_DURATION_MS,
+    };
+    transaction.set(reference, toDocumentData(newLease));
     return 'acquired';
   });
 }
