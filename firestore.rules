@@ -7,20 +7,34 @@ service cloud.firestore {
   match /databases/{database}/documents {
     // Identity and session
 
+    // An ID token outlives a change to its account by up to an hour, so the token and the user
+    // document must both allow a request. Their roles may differ: a promotion or demotion must
+    // not refuse a queued record or a panic alert.
+    function getUser() {
+      return get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+    }
+
+    function isStaffRole(role) {
+      return role in ['guard', 'supervisor', 'admin'];
+    }
+
+    function isSupervisorRole(role) {
+      return role in ['supervisor', 'admin'];
+    }
+
     function hasStaffRole() {
-      return request.auth.token.role in ['guard', 'supervisor', 'admin'];
+      return isStaffRole(request.auth.token.role);
     }
 
     function hasSupervisorRights() {
-      return request.auth.token.role in ['supervisor', 'admin'];
+      return isSupervisorRole(request.auth.token.role) && isSupervisorRole(getUser().role);
     }
 
-    // An ID token outlives a change to its account by up to an hour, so the user document decides.
     function isStaffAccount() {
-      let user = get(/databases/$(database)/documents/users/$(request.auth.uid)).data;
+      let user = getUser();
       return hasStaffRole()
         && user.disabled == false
-        && user.role == request.auth.token.role
+        && isStaffRole(user.role)
         && user.siteId == request.auth.token.siteId;
     }
 

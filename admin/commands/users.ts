@@ -48,7 +48,7 @@ export function addUserCommands(program: Command, context: ProcessContext): void
     .option('--site <id>', 'site of a staff account; without one it cannot open the app')
     .action((options: CreateUserOptions) => runCreateUser(context, options));
 
-  addProjectCommand(program, 'update-user', 'change an account and revoke its tokens')
+  addProjectCommand(program, 'update-user', 'change an account')
     .requiredOption('--email <address>', 'email of the account (required)')
     .option('--name <name>', 'new display name')
     .addOption(createRoleOption('new role; resident also removes the site'))

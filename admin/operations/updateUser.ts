@@ -18,7 +18,10 @@ export interface UserChanges {
   siteId?: null | string;
 }
 
-/** Applies `changes` to the account, its claims and its document, and revokes its refresh tokens. */
+/**
+ * Applies `changes` to the account, its claims and its document. A new name or staff role keeps the
+ * refresh tokens: revoking them would pause the phone's outbox and panic alerts until a sign-in.
+ */
 export async function updateUser(
   services: AdminServices,
   userId: string,
@@ -41,7 +44,9 @@ export async function updateUser(
 
   await auth.updateUser(userId, { disabled, displayName, password: changes.password });
   await auth.setCustomUserClaims(userId, { ...account.customClaims, role, siteId });
-  await auth.revokeRefreshTokens(userId);
+  if (disabled || siteId !== storedUser.siteId || changes.password !== undefined) {
+    await auth.revokeRefreshTokens(userId);
+  }
   // An issued ID token stays valid for up to 1 h, so the rules and functions also read this document.
   const user: User = { authId: userId, disabled, displayName, id: userId, role, siteId };
   await reference.set(

@@ -129,16 +129,26 @@ describe('update-user', () => {
     expect(auth.currentUser.uid).toBe(guard.id);
   });
 
-  test('revokes the tokens that were issued before the change', async () => {
+  test('revokes the tokens that were issued before a new password', async () => {
     const guard = await fixture.addStaff();
     const { auth } = await fixture.getClientAs(guard);
     const { authTime, token } = await auth.currentUser.getIdTokenResult();
     // Revocation has a resolution of 1 s.
     await waitUntil(() => Date.now() >= Date.parse(authTime) + 1000);
 
-    await runUpdateUser(guard, ['--role', 'supervisor']);
+    await runUpdateUser(guard, ['--set-password'], PASSWORD);
 
     await expect(getAdminServices().auth.verifyIdToken(token, true)).rejects.toThrow('revoked');
+  });
+
+  test('keeps the tokens after a change to another staff role', async () => {
+    const guard = await fixture.addStaff();
+    const { tokensValidAfterTime } = await getAccount(guard);
+    await waitUntil(() => Date.now() >= Date.parse(tokensValidAfterTime) + 1000);
+
+    await runUpdateUser(guard, ['--role', 'supervisor']);
+
+    expect((await getAccount(guard)).tokensValidAfterTime).toBe(tokensValidAfterTime);
   });
 
   test('rejects an email that has no account', async () => {
