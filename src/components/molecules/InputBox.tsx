@@ -49,6 +49,8 @@ export function InputBox({
       <TextInput
         keyboardAppearance={scheme}
         placeholderTextColor={colors.secondary}
+        // iOS scrolls the screen to the caret only for a multiline input that grows with its text.
+        scrollEnabled={inputProps.multiline ? false : undefined}
         selectionColor={colors.brand}
         {...inputProps}
         onBlur={(event) => {
@@ -97,7 +99,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   inputAfterIcon: { paddingLeft: spacing.sm },
   invalid: { borderColor: colors.danger },
   multiline: {
-    maxHeight: 180,
     minHeight: 88,
     paddingBottom: spacing.md,
     paddingTop: spacing.md,

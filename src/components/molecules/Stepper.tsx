@@ -54,6 +54,8 @@ export function Stepper({
           />
         }
         onChangeText={onChangeText}
+        // The iOS number pad has no return key; this adds a Done button above it.
+        returnKeyType="done"
         selectTextOnFocus
         trailing={
           <IconButton

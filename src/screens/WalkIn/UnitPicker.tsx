@@ -4,6 +4,7 @@ import type { Control } from 'react-hook-form';
 import { useCallback, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { ManualEntryValues } from '@/hooks/walkIn';
 import type { Unit } from '@domain';
@@ -12,7 +13,6 @@ import { BottomSheet } from '@/components';
 import { UnitField } from '@/components/organisms/walkIn';
 
 import { UnitSearch } from './UnitSearch';
-import { Keyboard } from 'react-native';
 
 interface UnitPickerProps {
   control: Control<ManualEntryValues>;

@@ -50,6 +50,7 @@ export function AddEntrySheet({ isOffline, onClose }: AddEntrySheetProps): React
         hint={t(`add.${kind}Hint`)}
         label={t(`add.${kind}`)}
         name="value"
+        returnKeyType="done"
         rules={{ validate: validateValue }}
       />
       <FormTextField

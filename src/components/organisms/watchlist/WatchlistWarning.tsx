@@ -55,6 +55,7 @@ export function WatchlistWarning({
           hint={t('warning.noteHint')}
           label={t('warning.note')}
           onChangeText={onChangeNote}
+          returnKeyType="done"
           value={note}
         />
       )}
