@@ -23,3 +23,8 @@ export function getInitials(name: string): string {
   const [first = '', ...rest] = initials;
   return `${first}${rest.at(-1) ?? ''}`.toUpperCase();
 }
+
+/** Pasted text can bring line breaks and tabs into a single-line field. */
+export function normalizeLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

@@ -27,6 +27,10 @@ interface BottomSheetProps extends SheetProps {
   isScrollable?: boolean;
 }
 
+/**
+ * iOS may not present a modal while another one is being dismissed. A flow with two steps therefore
+ * changes the content of one sheet instead of replacing the sheet.
+ */
 export function BottomSheet({
   children,
   footer,
@@ -55,6 +59,7 @@ export function BottomSheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
+        onAccessibilityEscape={onClose}
         style={[styles.backdrop, { paddingTop: insets.top + spacing.sm }]}
       >
         <Pressable aria-hidden onPress={onClose} style={StyleSheet.absoluteFill} tabIndex={-1} />

@@ -10,7 +10,7 @@ import { AppText, Button } from '../atoms';
 import { ButtonRow } from '../molecules';
 import { BottomSheet } from './BottomSheet';
 
-interface ConfirmSheetProps extends SheetProps {
+export interface ConfirmSheetProps extends SheetProps {
   cancelLabel?: string;
   children?: ReactNode;
   confirmLabel: string;

@@ -14,12 +14,13 @@ import { useFloatingMessage } from '@/components';
 import { parseVehicleValues } from '@/components/organisms/gate';
 import { useRuntime, useStoreSelector } from '@/hooks/app';
 import { useWatchlistMatches } from '@/hooks/watchlist';
-import { selectIsOffline, selectSite } from '@/store';
+import { selectSite } from '@/store';
 import { isScanRejection } from '@/sync/gate/scanResult';
 import { isPhotoRequired, MAX_NOTE_LENGTH } from '@domain';
 
 import type { PassFormValues } from './usePassForm';
 
+import { useFinishEntry } from './useFinishEntry';
 import { usePassForm } from './usePassForm';
 
 type AdmissionFailure = 'storage_failed' | AdmissionProblem;
@@ -48,9 +49,10 @@ const FAILURE_MESSAGE_KEYS: Partial<
 /** The form of Pass Result, with Admit and Deny. */
 export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecision {
   const { t } = useTranslation(['gate', 'common']);
-  const { device, store, syncNow } = useRuntime();
+  const { device, syncNow } = useRuntime();
   const navigation = useNavigation<AppNavigation>();
   const showMessage = useFloatingMessage();
+  const { confirmAdmission, returnToDashboard } = useFinishEntry();
   const site = useStoreSelector(selectSite);
   const [failure, setFailure] = useState<AdmissionFailure>();
   const { form, removeDraft } = usePassForm(pass?.id);
@@ -77,14 +79,6 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
     return isNoteTooLong ? t('common:fields.tooLong', { max: MAX_NOTE_LENGTH }) : undefined;
   }
 
-  function finishDecision(message: Parameters<typeof showMessage>[0]): void {
-    removeDraft();
-    showMessage(message);
-    if (navigation.isFocused()) {
-      navigation.popTo('Tabs', { screen: 'Dashboard' });
-    }
-  }
-
   function reportFailure(nextFailure: AdmissionFailure): void {
     // A guard who left during Admit believes that the visitor was admitted.
     if (!navigation.isFocused()) {
@@ -104,11 +98,8 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
       .admit({ ...parseVehicleValues(values), photoKey, watchlistNote })
       .catch(() => ({ outcome: 'rejected', problem: 'storage_failed' }) as const);
     if (admission?.outcome === 'admitted') {
-      finishDecision({
-        description: selectIsOffline(store.getState()) ? t('admission.admittedOffline') : undefined,
-        title: t('admission.admitted', { name: visitorName }),
-        tone: 'success',
-      });
+      removeDraft();
+      confirmAdmission(visitorName);
     } else if (admission) {
       reportFailure(admission.problem);
     }
@@ -116,7 +107,8 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
 
   async function deny(denial: GuardDenial): Promise<void> {
     if (await scan.deny({ ...denial, ...parseVehicleValues(form.getValues()), photoKey })) {
-      finishDecision({ description: visitorName, title: t('admission.denied'), tone: 'info' });
+      removeDraft();
+      returnToDashboard({ description: visitorName, title: t('admission.denied'), tone: 'info' });
     }
   }
 

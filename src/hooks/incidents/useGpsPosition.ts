@@ -17,13 +17,12 @@ interface GpsPositionOptions {
 
 export interface GpsPosition {
   locate: () => void;
-  openSettings: () => void;
   state: GpsState;
 }
 
 /** Asks for the permission only as the form opens or on a press, so never over the camera. */
 export function useGpsPosition({ hasInitialPosition, onLocated }: GpsPositionOptions): GpsPosition {
-  const { appState, links, location, permissions } = useRuntime().device;
+  const { appState, location, permissions } = useRuntime().device;
   const [state, setState] = useState<GpsState>(hasInitialPosition ? 'located' : 'locating');
 
   const readPosition = useCallback(
@@ -66,5 +65,5 @@ export function useGpsPosition({ hasInitialPosition, onLocated }: GpsPositionOpt
     });
   }, [appState, lacksPermission, permissions, readPosition]);
 
-  return { locate, openSettings: () => void links.openSettings().catch(() => undefined), state };
+  return { locate, state };
 }

@@ -10,10 +10,11 @@ import type { IncidentReport } from '@/sync/incidents/reportIncident';
 import type { Coordinates } from '@domain';
 
 import { useFloatingMessage } from '@/components';
-import { EMPTY_INCIDENT_VALUES, normalizeLine } from '@/components/organisms/incidents';
+import { EMPTY_INCIDENT_VALUES } from '@/components/organisms/incidents';
 import { useRuntime } from '@/hooks/app';
 import { selectIsOffline } from '@/store';
 import { reportIncident } from '@/sync/incidents/reportIncident';
+import { normalizeLine } from '@/utils';
 
 import type { GpsPosition } from './useGpsPosition';
 

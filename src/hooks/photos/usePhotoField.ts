@@ -14,7 +14,6 @@ interface PhotoFieldValue {
 
 interface PhotoFieldActions {
   isCapturing: boolean;
-  openSettings: () => void;
   problem: CaptureProblem | null;
   removePhoto: (photoKey: string) => void;
   /** In a full field, the new photo replaces the last one. */
@@ -44,7 +43,6 @@ export function usePhotoField(value: PhotoFieldValue): PhotoFieldActions {
 
   return {
     isCapturing,
-    openSettings: () => void runtime.device.links.openSettings().catch(() => undefined),
     problem,
     removePhoto(photoKey) {
       value.onChange(value.photoKeys.filter((key) => key !== photoKey));

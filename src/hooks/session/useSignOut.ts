@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ConfirmSheetProps } from '@/components';
 import type { SignOutOutcome } from '@/sync/session/signOut';
 
 import { useFloatingMessage } from '@/components';
@@ -9,13 +10,9 @@ import { selectUnsyncedActionCount } from '@/store';
 import { signOut, syncAndSignOut } from '@/sync/session/signOut';
 
 export interface SignOutFlow {
-  cancel(): void;
-  /** Signs out and loses the `unsyncedCount` actions that the user was shown. */
-  confirm(): Promise<void>;
-  /** True while unsynced actions have stopped the sign-out and the user has not decided. */
-  isBlocked: boolean;
+  /** Visible while unsynced actions have stopped the sign-out and the user has not decided. */
+  blockedSheet: ConfirmSheetProps;
   start(): Promise<void>;
-  unsyncedCount: number;
 }
 
 export function useSignOut(): SignOutFlow {
@@ -38,11 +35,23 @@ export function useSignOut(): SignOutFlow {
     }
   }
 
+  // The count can fall to 0 while the sheet is open, because the outbox keeps retrying.
+  const hasLoss = unsyncedCount > 0;
+
   return {
-    cancel: () => setIsBlocked(false),
-    confirm: () => signOut(runtime, unsyncedCount).then(showOutcome),
-    isBlocked,
+    blockedSheet: {
+      cancelLabel: t('signOut.stay'),
+      confirmLabel: t(hasLoss ? 'signOut.force' : 'signOut.action'),
+      isDestructive: hasLoss,
+      isVisible: isBlocked,
+      message: t(hasLoss ? 'signOut.blockedWarning' : 'signOut.allSyncedMessage'),
+      onClose: () => setIsBlocked(false),
+      // Loses no more than the `unsyncedCount` actions that the user was shown.
+      onConfirm: () => signOut(runtime, unsyncedCount).then(showOutcome),
+      title: hasLoss
+        ? t('signOut.blockedTitle', { count: unsyncedCount })
+        : t('signOut.allSyncedTitle'),
+    },
     start: () => syncAndSignOut(runtime).then(showOutcome),
-    unsyncedCount,
   };
 }

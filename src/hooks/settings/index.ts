@@ -1,3 +1,2 @@
 export * from './useManualSync';
-export * from './usePermissionSetting';
 export * from './usePreferences';

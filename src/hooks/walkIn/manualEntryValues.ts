@@ -4,8 +4,8 @@ import type { WalkInVisitor } from '@/store/selectors/walkIns';
 
 import { DEFAULT_VEHICLE_VALUES, parseVehicleValues } from '@/components/organisms/gate';
 import { selectPass } from '@/store';
-import { foldText } from '@domain';
 import { normalizeLine } from '@/utils';
+import { foldText } from '@domain';
 
 /** The fields as typed; an empty string means absent. Part of the stored format. */
 export interface ManualEntryValues extends VehicleValues {

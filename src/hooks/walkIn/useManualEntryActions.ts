@@ -5,12 +5,11 @@ import { v4 as createUuid } from 'uuid';
 import type { AppNavigation } from '@/navigation/routes';
 
 import { useRuntime } from '@/hooks/app';
+import { useFinishEntry } from '@/hooks/gate';
 import { admitWithoutCode, askHost } from '@/sync/walkIn';
 
 import type { AdmissionChecks } from './useAdmissionChecks';
 import type { ManualEntryForm } from './useManualEntryForm';
-
-import { useFinishEntry } from '@/hooks/gate';
 
 interface ManualEntryActions {
   /** Rejects when storage fails. */

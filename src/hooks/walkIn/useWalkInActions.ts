@@ -5,6 +5,7 @@ import type { OpenWalkIn, WalkInVisitor } from '@/store/selectors/walkIns';
 
 import { useFloatingMessage } from '@/components';
 import { useRuntime, useStoreSelector } from '@/hooks/app';
+import { useFinishEntry } from '@/hooks/gate';
 import {
   admitWalkIn,
   askHostAgain,
@@ -13,8 +14,6 @@ import {
   denyWalkIn,
   updateWalkIn,
 } from '@/sync/walkIn';
-
-import { useFinishEntry } from '@/hooks/gate';
 
 export interface WalkInActions {
   /** Rejects when storage fails. */

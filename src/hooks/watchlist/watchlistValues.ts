@@ -1,5 +1,6 @@
 import type { WatchlistEntry, WatchlistKind } from '@domain';
 
+import { normalizeLine } from '@/utils';
 import {
   findWatchlistMatches,
   foldText,
@@ -17,7 +18,7 @@ export interface WatchlistValues {
 export type ValueProblem = 'duplicate' | 'nameRequired' | 'nameTooLong' | 'plateInvalid';
 
 export function normalizeWatchlistValue(kind: WatchlistKind, text: string): string {
-  return kind === 'plate' ? normalizePlate(text) : text.trim().replace(/\s+/g, ' ');
+  return kind === 'plate' ? normalizePlate(text) : normalizeLine(text);
 }
 
 export function getValueProblem(

@@ -21,7 +21,7 @@ interface AlertListProps {
 }
 
 // A new panic alert must appear at the top, not above the scroll position.
-const FOLLOW_NEW_ITEMS = { disabled: true };
+const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function AlertList({
   items,
@@ -77,7 +77,7 @@ export function AlertList({
       data={items}
       getItemType={({ type }) => type}
       keyExtractor={({ key }) => key}
-      maintainVisibleContentPosition={FOLLOW_NEW_ITEMS}
+      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       renderItem={renderItem}
     />
   );

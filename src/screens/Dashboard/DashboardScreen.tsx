@@ -14,12 +14,12 @@ import {
   CounterGrid,
   DashboardHeader,
   ScanButton,
-  SupervisorAlertRow,
+  SupervisorAlertCounter,
   SyncBadge,
 } from '@/components/organisms/dashboard';
 import { useDashboard } from '@/hooks/dashboard';
 import { useDoubleExitMessage } from '@/hooks/visits';
-import { DashboardPanicButton } from '@/screens/Panic';
+import { PanicControl } from '@/screens/Panic';
 import { SessionNotices } from '@/screens/Session';
 import { OpenWalkIns } from '@/screens/WalkIn';
 
@@ -46,6 +46,8 @@ export function DashboardScreen({ navigation }: TabRouteProps<'Dashboard'>): Rea
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.column}
+        // Also applies to the renewal sheet, whose touches pass through its React ancestors.
+        keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
         style={styles.viewport}
         testID="dashboard-viewport"
@@ -73,7 +75,7 @@ export function DashboardScreen({ navigation }: TabRouteProps<'Dashboard'>): Rea
             }}
           />
           {counts.supervisorAlerts !== null && (
-            <SupervisorAlertRow count={counts.supervisorAlerts} onPress={openAlerts} />
+            <SupervisorAlertCounter count={counts.supervisorAlerts} onPress={openAlerts} />
           )}
         </View>
         <RecentActivity availableHeight={viewportHeight - summaryHeight - spacing.md} />
@@ -90,7 +92,7 @@ export function DashboardScreen({ navigation }: TabRouteProps<'Dashboard'>): Rea
           manualEntry: () => navigation.navigate('ManualEntry'),
         }}
       />
-      <DashboardPanicButton />
+      <PanicControl variant="dashboard" />
     </TabScreen>
   );
 }

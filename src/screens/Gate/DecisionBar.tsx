@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import LogIn from 'lucide-react-native/icons/log-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { PassDecision } from '@/hooks/gate';
 
-import { spacing } from '@/assets/theme';
-import { ActionBar, Button, Notice } from '@/components';
+import { ActionBar, Button, FooterNotice } from '@/components';
 import { DenySheet } from '@/components/organisms/gate';
 
 interface DecisionBarProps {
@@ -24,9 +22,7 @@ export function DecisionBar({ canDecide, decision }: DecisionBarProps): ReactEle
   return (
     <>
       {failureMessage ? (
-        <View style={styles.failure}>
-          <Notice message={failureMessage} title={t('admission.notAdmitted')} tone="danger" />
-        </View>
+        <FooterNotice message={failureMessage} title={t('admission.notAdmitted')} />
       ) : null}
       <ActionBar reason={disabledReason} weights={[1, 4]}>
         <Button
@@ -53,7 +49,3 @@ export function DecisionBar({ canDecide, decision }: DecisionBarProps): ReactEle
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  failure: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-});

@@ -8,8 +8,8 @@ import { StatusBar } from 'react-native';
 import type { StackRouteProps } from '@/navigation/routes';
 
 import { ThemeProvider } from '@/context/ThemeContext';
-import { useRuntime } from '@/hooks/app';
-import { useCameraPermission, useCodeForm, useCodeHandler } from '@/hooks/gate';
+import { usePermission } from '@/hooks/app';
+import { useCodeForm, useCodeHandler } from '@/hooks/gate';
 
 import type { ScannerLayoutProps } from './CameraScanner';
 
@@ -19,9 +19,8 @@ import { TypedCodeScanner } from './TypedCodeScanner';
 export function ScannerScreen({ navigation, route }: StackRouteProps<'Scanner'>): ReactElement {
   const { codeToEdit, purpose } = route.params;
   const { t } = useTranslation('gate');
-  const { links } = useRuntime().device;
   const isFocused = useIsFocused();
-  const { permission, requestPermission } = useCameraPermission();
+  const { changePermission, permission } = usePermission('camera');
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { handleFrame, submitTypedCode } = useCodeHandler(purpose);
   const codeForm = useCodeForm(submitTypedCode);
@@ -47,16 +46,12 @@ export function ScannerScreen({ navigation, route }: StackRouteProps<'Scanner'>)
     onOpenExpected: isEntry ? openExpected : undefined,
     title: t(`scanner.${purpose}Title`),
   };
-  const remedies = {
-    denied: links.openSettings,
-    error: () => setHasCameraFailed(false),
-    requestable: requestPermission,
-  };
   const permissionProblem = permission === 'granted' ? undefined : permission;
   const problem = permissionProblem ?? (hasCameraFailed ? 'error' : undefined);
 
   if (problem) {
-    return <TypedCodeScanner {...layout} onFixProblem={remedies[problem]} problem={problem} />;
+    const fixProblem = permissionProblem ? changePermission : () => setHasCameraFailed(false);
+    return <TypedCodeScanner {...layout} onFixProblem={fixProblem} problem={problem} />;
   }
   return (
     <ThemeProvider appearance="dark">

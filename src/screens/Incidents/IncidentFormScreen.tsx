@@ -10,9 +10,9 @@ import { StyleSheet } from 'react-native';
 import type { StackRouteProps } from '@/navigation/routes';
 
 import { spacing } from '@/assets/theme';
-import { ActionBar, Button, ConfirmSheet, Notice, StackScreen } from '@/components';
-import { FooterNotice, GpsStatusRow, IncidentFields } from '@/components/organisms/incidents';
-import { useStoreSelector } from '@/hooks/app';
+import { ActionBar, Button, ConfirmSheet, FooterNotice, Notice, StackScreen } from '@/components';
+import { GpsStatusRow, IncidentFields } from '@/components/organisms/incidents';
+import { useOpenSettings, useStoreSelector } from '@/hooks/app';
 import { useHasIncidentDraft, useIncidentForm } from '@/hooks/incidents';
 import { PhotoField } from '@/screens/Photos';
 import { selectIsOffline } from '@/store';
@@ -24,6 +24,7 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
     useIncidentForm(() => navigation.isFocused() && navigation.goBack());
   const { field: photos } = useController({ control, name: 'photoKeys' });
   const coordinates = useWatch({ control, name: 'coordinates' });
+  const openSettings = useOpenSettings();
   const hasDraft = useHasIncidentDraft();
   const isOffline = useStoreSelector(selectIsOffline);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
@@ -58,7 +59,7 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
           <GpsStatusRow
             coordinates={coordinates}
             onLocate={gps.locate}
-            onOpenSettings={gps.openSettings}
+            onOpenSettings={openSettings}
             state={gps.state}
           />
         }

@@ -7,8 +7,7 @@ import { Keyboard } from 'react-native';
 import type { StatusChange } from '@/hooks/incidents';
 import type { IncidentStatus } from '@domain';
 
-import { ActionBar, Button, ConfirmSheet } from '@/components';
-import { FooterNotice } from '@/components/organisms/incidents';
+import { ActionBar, Button, ConfirmSheet, FooterNotice } from '@/components';
 
 interface StatusFooterProps {
   currentStatus: IncidentStatus;

@@ -1,2 +1,2 @@
-export * from './DashboardPanicButton';
+export * from './PanicControl';
 export * from './PanicLayer';

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 import { Notice } from '@/components';
 import { PhotoPrompt, PhotoTileRow, TakenPhotoCard } from '@/components/organisms/photos';
+import { useOpenSettings } from '@/hooks/app';
 import { usePhotoField } from '@/hooks/photos';
 
 import { PhotoThumbnail } from './PhotoThumbnail';
@@ -25,7 +26,8 @@ export function PhotoField({
   photoKeys,
 }: PhotoFieldProps): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
-  const { isCapturing, openSettings, problem, removePhoto, takePhoto } = usePhotoField({
+  const openSettings = useOpenSettings();
+  const { isCapturing, problem, removePhoto, takePhoto } = usePhotoField({
     maxCount,
     onChange,
     photoKeys,

@@ -5,18 +5,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmSheet } from '@/components';
-import { UnsyncedSignOutSheet } from '@/components/organisms/session';
 import { useSignOut } from '@/hooks/session';
 
 /** Signs out from the lock screen, so it shows counts only and no site data. */
 export function ChangeGuardButton({ displayName }: { displayName: string }): ReactElement {
   const { t } = useTranslation('session');
-  const signOut = useSignOut();
+  const { blockedSheet, start } = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  function closeSheets(): void {
+  const changeSheet = {
+    confirmLabel: t('signOut.action'),
+    isVisible: isConfirming,
+    message: t('signOut.changeMessage', { name: displayName }),
+    onConfirm: start,
+    title: t('signOut.changeTitle'),
+  };
+
+  function closeSheet(): void {
     setIsConfirming(false);
-    signOut.cancel();
+    blockedSheet.onClose();
   }
 
   return (
@@ -29,18 +36,8 @@ export function ChangeGuardButton({ displayName }: { displayName: string }): Rea
         variant="outline"
       />
       <ConfirmSheet
-        confirmLabel={t('signOut.action')}
-        isVisible={isConfirming && !signOut.isBlocked}
-        message={t('signOut.changeMessage', { name: displayName })}
-        onClose={closeSheets}
-        onConfirm={signOut.start}
-        title={t('signOut.changeTitle')}
-      />
-      <UnsyncedSignOutSheet
-        isVisible={signOut.isBlocked}
-        onClose={closeSheets}
-        onConfirm={signOut.confirm}
-        unsyncedCount={signOut.unsyncedCount}
+        {...(blockedSheet.isVisible ? blockedSheet : changeSheet)}
+        onClose={closeSheet}
       />
     </>
   );

@@ -5,20 +5,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { StackRouteProps } from '@/navigation/routes';
 
-import { ActionBar, Button, FormTextField, Notice, StackScreen } from '@/components';
-import {
-  ProfileCard,
-  ShiftFiguresCard,
-  UnsyncedSignOutSheet,
-} from '@/components/organisms/session';
+import { ActionBar, Button, ConfirmSheet, NoteField, Notice, StackScreen } from '@/components';
+import { ProfileCard, ShiftFiguresCard } from '@/components/organisms/session';
 import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import { useHandoverForm } from '@/hooks/handover';
 import { useSignOut } from '@/hooks/session';
 import { selectOwnHandoverNote, selectShiftFigures } from '@/store/selectors/handover';
-import { MAX_NOTE_LENGTH } from '@domain';
 
 export function SignOutScreen({ navigation }: StackRouteProps<'SignOut'>): ReactElement | null {
-  const { t } = useTranslation(['handover', 'session', 'common']);
+  const { t } = useTranslation(['handover', 'session']);
   const { formatDuration, formatTimestamp } = useTimeFormatter();
   const nowMs = useNowMs();
   const { startedAt, user } = useStoreSelector((state) => state.session);
@@ -52,25 +47,8 @@ export function SignOutScreen({ navigation }: StackRouteProps<'SignOut'>): React
           tone={ownNote.isQueued ? 'warning' : 'success'}
         />
       )}
-      <FormTextField
-        control={control}
-        isOptional
-        label={t('note.label')}
-        multiline
-        name="note"
-        placeholder={t('note.placeholder')}
-        rules={{
-          validate: (note) =>
-            note.trim().length <= MAX_NOTE_LENGTH ||
-            t('common:fields.tooLong', { max: MAX_NOTE_LENGTH }),
-        }}
-      />
-      <UnsyncedSignOutSheet
-        isVisible={signOut.isBlocked}
-        onClose={signOut.cancel}
-        onConfirm={signOut.confirm}
-        unsyncedCount={signOut.unsyncedCount}
-      />
+      <NoteField control={control} label={t('note.label')} placeholder={t('note.placeholder')} />
+      <ConfirmSheet {...signOut.blockedSheet} />
     </StackScreen>
   );
 }

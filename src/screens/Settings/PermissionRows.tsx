@@ -10,8 +10,7 @@ import type { IconComponent } from '@/components';
 import type { PermissionName } from '@/device';
 
 import { RowGroup, SettingsRow } from '@/components';
-import { useStoreSelector } from '@/hooks/app';
-import { usePermissionSetting } from '@/hooks/settings';
+import { usePermission, useStoreSelector } from '@/hooks/app';
 
 function PermissionRow({
   icon,
@@ -21,17 +20,17 @@ function PermissionRow({
   name: PermissionName;
 }): ReactElement {
   const { t } = useTranslation('settings');
-  const { change, state } = usePermissionSetting(name);
-  const isMissing = state === 'denied' || state === 'requestable';
+  const { changePermission, permission } = usePermission(name);
+  const isMissing = permission === 'denied' || permission === 'requestable';
   return (
     <SettingsRow
       hasChevron
       icon={icon}
-      onPress={change}
+      onPress={changePermission}
       subtitle={isMissing && t(`permissions.hints.${name}`)}
       title={t(`permissions.${name}`)}
       tone={isMissing ? 'warning' : 'accent'}
-      trailing={state && t(`permissions.${state}`)}
+      trailing={permission && t(`permissions.${permission}`)}
     />
   );
 }

@@ -11,10 +11,10 @@ import { ExpectedPassNotice, VisitorSuggestions } from '@/components/organisms/w
 import { WatchlistWarning } from '@/components/organisms/watchlist';
 import { useVisitorSuggestions } from '@/hooks/walkIn';
 import { PhotoField } from '@/screens/Photos';
+import { normalizeLine } from '@/utils';
 import { foldText, MAX_NAME_LENGTH } from '@domain';
 
 import { UnitPicker } from './UnitPicker';
-import { normalizeLine } from '@/utils';
 
 interface ManualEntryFieldsProps {
   checks: AdmissionChecks;

@@ -2,5 +2,5 @@ export * from './ActionTiles';
 export * from './CounterGrid';
 export * from './DashboardHeader';
 export * from './ScanButton';
-export * from './SupervisorAlertRow';
+export * from './SupervisorAlertCounter';
 export * from './SyncBadge';

@@ -15,8 +15,6 @@ interface FilterChipProps<Value extends string> {
   options: Choice<Value>[];
   title: string;
   value: undefined | Value;
-  /** Defaults to the label of the selected option. */
-  valueLabel?: string;
 }
 
 /** A chip that shows its title, or its value once it has one, and opens its options. */
@@ -26,9 +24,9 @@ export function FilterChip<Value extends string>({
   options,
   title,
   value,
-  valueLabel = options.find((option) => option.value === value)?.label,
 }: FilterChipProps<Value>): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
+  const valueLabel = options.find((option) => option.value === value)?.label;
   return (
     <>
       <Chip

@@ -6,6 +6,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips, FormTextField } from '@/components';
+import { normalizeLine } from '@/utils';
 import {
   INCIDENT_CATEGORIES,
   INCIDENT_SEVERITIES,
@@ -16,7 +17,6 @@ import {
 import type { IncidentValues } from './incidentValues';
 
 import { CATEGORY_ICONS, SEVERITY_STYLES } from './incidentStyles';
-import { normalizeLine } from './incidentValues';
 
 interface IncidentFieldsProps {
   control: Control<IncidentValues>;

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
 import type { IncidentStatus } from '@domain';
 
-import { ListSkeleton, StateView } from '@/components';
+import { NotDownloadedView, StateView } from '@/components';
 
 interface IncidentListEmptyStateProps {
   isLoaded: boolean;
@@ -24,18 +23,14 @@ export function IncidentListEmptyState({
   statusFilter,
 }: IncidentListEmptyStateProps): ReactElement {
   const { t } = useTranslation('incidents');
-  if (!isLoaded && isOffline) {
+  if (!isLoaded) {
     return (
-      <StateView
+      <NotDownloadedView
         hint={t('list.notDownloadedHint')}
-        icon={CloudOff}
+        isOffline={isOffline}
         title={t('list.notDownloadedTitle')}
-        tone="warning"
       />
     );
-  }
-  if (!isLoaded) {
-    return <ListSkeleton rowCount={5} />;
   }
   if (statusFilter) {
     return (

@@ -27,8 +27,3 @@ export function hasIncidentInput(values: IncidentValues): boolean {
   const hasText = [title, description, locationText].some((text) => text.trim() !== '');
   return hasText || category !== null || severity !== null || photoKeys.length > 0;
 }
-
-/** Pasted text can bring line breaks and tabs into a single-line field. */
-export function normalizeLine(text: string): string {
-  return text.replaceAll(/\s+/g, ' ').trim();
-}

@@ -1,4 +1,3 @@
-export * from './FooterNotice';
 export * from './GpsStatusRow';
 export * from './IncidentFields';
 export * from './IncidentFilterChips';

@@ -1,4 +1,3 @@
 export * from './CredentialFields';
 export * from './ProfileCard';
 export * from './ShiftFiguresCard';
-export * from './UnsyncedSignOutSheet';

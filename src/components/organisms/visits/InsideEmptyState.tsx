@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
-import { ListSkeleton, StateView } from '../../molecules';
+import { NotDownloadedView } from '@/components';
+
+import { StateView } from '../../molecules';
 
 interface InsideEmptyStateProps {
   hasVisits: boolean;
@@ -35,14 +36,11 @@ export function InsideEmptyState({
   if (isLoaded) {
     return <StateView hint={t('inside.emptyHint')} icon={Users} title={t('inside.emptyTitle')} />;
   }
-  return isOffline ? (
-    <StateView
+  return (
+    <NotDownloadedView
       hint={t('inside.notDownloadedHint')}
-      icon={CloudOff}
+      isOffline={isOffline}
       title={t('inside.notDownloadedTitle')}
-      tone="warning"
     />
-  ) : (
-    <ListSkeleton />
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 
-import { ListSkeleton, StateView } from '../../molecules';
+import { NotDownloadedView } from '@/components';
+
+import { StateView } from '../../molecules';
 
 interface WatchlistEmptyStateProps {
   isLoaded: boolean;
@@ -19,14 +20,12 @@ export function WatchlistEmptyState({
   if (isLoaded) {
     return <StateView hint={t('emptyHint')} icon={ShieldCheck} title={t('emptyTitle')} />;
   }
-  return isOffline ? (
-    <StateView
+  return (
+    <NotDownloadedView
       hint={t('notDownloadedHint')}
-      icon={CloudOff}
+      isOffline={isOffline}
+      rowCount={3}
       title={t('notDownloadedTitle')}
-      tone="warning"
     />
-  ) : (
-    <ListSkeleton rowCount={3} />
   );
 }

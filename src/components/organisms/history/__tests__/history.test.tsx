@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { renderComponent } from '../../../__tests__/renderComponent';
 import { FakeDatePicker } from '../../../../../dev/fakes/FakeDatePicker';
 import { AccessEventRow } from '../AccessEventRow';
-import { DateRangeSheet } from '../DateRangeSheet';
+import { DateFilterChip } from '../DateFilterChip';
 import { EventFacts, EventNotes } from '../EventFacts';
 import { groupEventsByDay } from '../groupEventsByDay';
 
@@ -44,22 +45,32 @@ test('a row names the denial of an unidentified code', () => {
   expect(screen.getByLabelText('Unknown visitor, Denied, Invalid code, 14:32')).toBeTruthy();
 });
 
-test('an end date before the start date moves the start date', () => {
-  const onApply = jest.fn();
-  renderComponent(
-    <DateRangeSheet
-      DatePicker={FakeDatePicker}
-      initialRange={{ fromDate: '2027-01-05', toDate: '2027-01-10' }}
-      maxDate="2027-01-10"
-      onApply={onApply}
-      onClose={jest.fn()}
-    />,
-  );
+describe('a custom date range', () => {
+  function openCustomRange(onChange = jest.fn()) {
+    renderComponent(
+      <DateFilterChip DatePicker={FakeDatePicker} onChange={onChange} todayDate="2027-01-10" />,
+    );
+    fireEvent.press(screen.getByRole('button', { name: 'Date' }));
+    const presetSheet = screen.UNSAFE_getByType(Modal);
+    fireEvent.press(screen.getByRole('radio', { name: 'Custom range' }));
+    return presetSheet;
+  }
 
-  fireEvent.changeText(screen.getByLabelText('To'), '2027-01-02');
-  fireEvent.press(screen.getByRole('button', { name: 'Show events' }));
+  test('moves its start date to an earlier end date', () => {
+    const onChange = jest.fn();
+    openCustomRange(onChange);
 
-  expect(onApply).toHaveBeenCalledWith({ fromDate: '2027-01-02', toDate: '2027-01-02' });
+    fireEvent.changeText(screen.getByLabelText('To'), '2027-01-02');
+    fireEvent.press(screen.getByRole('button', { name: 'Show events' }));
+
+    expect(onChange).toHaveBeenCalledWith({ fromDate: '2027-01-02', toDate: '2027-01-02' });
+  });
+
+  test('is edited in the modal that listed the presets', () => {
+    const presetSheet = openCustomRange();
+
+    expect(within(presetSheet).getByLabelText('From')).toBeOnTheScreen();
+  });
 });
 
 test('each day gets one heading and one card of rows', () => {

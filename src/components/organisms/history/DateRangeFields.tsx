@@ -1,47 +1,38 @@
 import type { ComponentType, ReactElement } from 'react';
 
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { DatePickerProps } from '@/device/types';
 import type { DateRange } from '@/utils/historyFilters';
 
-import { BottomSheet, Button, Field } from '@/components';
+import { Field } from '@/components';
 
-interface DateRangeSheetProps {
+interface DateRangeFieldsProps {
   DatePicker: ComponentType<DatePickerProps>;
-  initialRange: DateRange;
   maxDate: string;
-  onApply: (range: DateRange) => void;
-  onClose: () => void;
+  onChange: (range: DateRange) => void;
+  range: DateRange;
 }
 
-/** Visible while mounted. Moving one end past the other moves both, so the range stays valid. */
-export function DateRangeSheet({
+/** Moving one end past the other moves both, so the range stays valid. */
+export function DateRangeFields({
   DatePicker,
-  initialRange,
   maxDate,
-  onApply,
-  onClose,
-}: DateRangeSheetProps): ReactElement {
+  onChange,
+  range,
+}: DateRangeFieldsProps): ReactElement {
   const { t } = useTranslation('history');
-  const [range, setRange] = useState(initialRange);
 
   function setFromDate(fromDate: string): void {
-    setRange({ fromDate, toDate: fromDate > range.toDate ? fromDate : range.toDate });
+    onChange({ fromDate, toDate: fromDate > range.toDate ? fromDate : range.toDate });
   }
 
   function setToDate(toDate: string): void {
-    setRange({ fromDate: toDate < range.fromDate ? toDate : range.fromDate, toDate });
+    onChange({ fromDate: toDate < range.fromDate ? toDate : range.fromDate, toDate });
   }
 
   return (
-    <BottomSheet
-      footer={<Button label={t('customRange.apply')} onPress={() => onApply(range)} />}
-      isVisible
-      onClose={onClose}
-      title={t('customRange.title')}
-    >
+    <>
       <Field label={t('customRange.from')}>
         <DatePicker
           label={t('customRange.from')}
@@ -58,6 +49,6 @@ export function DateRangeSheet({
           value={range.toDate}
         />
       </Field>
-    </BottomSheet>
+    </>
   );
 }

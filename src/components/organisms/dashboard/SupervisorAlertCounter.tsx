@@ -8,12 +8,15 @@ import { formatNumber } from '@/utils';
 import { Icon, Pill } from '../../atoms';
 import { ListRow } from '../../molecules';
 
-interface SupervisorAlertRowProps {
+interface SupervisorAlertCounterProps {
   count: number;
   onPress: () => void;
 }
 
-export function SupervisorAlertRow({ count, onPress }: SupervisorAlertRowProps): ReactElement {
+export function SupervisorAlertCounter({
+  count,
+  onPress,
+}: SupervisorAlertCounterProps): ReactElement {
   const { i18n, t } = useTranslation('dashboard');
   const label = t('counters.supervisorAlerts');
   const countText = formatNumber(count, i18n.language);

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
-import { Notice } from '@/components';
+
+import { Notice } from './Notice';
 
 /** A failure shown above the action bar, where it is visible at any scroll position. */
 export function FooterNotice({ message, title }: { message: string; title: string }): ReactElement {
