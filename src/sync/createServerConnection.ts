@@ -5,7 +5,7 @@ import type { CallableName, CallableRequest, CallableResponse } from '@domain';
 
 import { classifyError, getAccessErrorReason, getErrorCode } from '@/data/firebase/errors';
 import { refreshIdToken } from '@/data/services/auth';
-import { callFunction } from '@/data/services/callables';
+import { callFunction, REQUEST_TIMEOUT_MS } from '@/data/services/callables';
 import { selectSessionUser, setAccessProblem, updateStatus } from '@/store';
 
 import type { SiteClock } from './createSiteClock';
@@ -39,6 +39,7 @@ export function createServerConnection(
     timeoutMs?: number,
   ): Promise<CallableResponse<Name>> {
     const userId = selectSessionUser(store.getState())?.userId;
+    const startedAt = clock.getNowMs();
     const [result] = await Promise.allSettled([callFunction(firebase, name, request, timeoutMs)]);
     if (selectSessionUser(store.getState())?.userId !== userId) {
       throw new Error(`the session of userId ${userId} ended during ${name}`);
@@ -49,7 +50,10 @@ export function createServerConnection(
       }
       throw result.reason;
     }
-    clock.setServerTime(result.value.serverNowMs);
+    // Timers stop in the background, so a response can be handled long after its `serverNowMs`.
+    if (clock.getNowMs() - startedAt <= REQUEST_TIMEOUT_MS) {
+      clock.setServerTime(result.value.serverNowMs);
+    }
     store.dispatch(updateStatus({ isServerReachable: true }));
     return result.value;
   }

@@ -21,6 +21,7 @@ import { fromDocumentData, withTimeout } from '@domain';
 import type { FirebaseClient } from '../firebase/types';
 import type { QueryDefinition } from './queryDefinitions';
 
+import { getErrorCode } from '../firebase/errors';
 import { REQUEST_TIMEOUT_MS } from './callables';
 
 export type PageCursor = QueryDocumentSnapshot;
@@ -60,7 +61,14 @@ export async function fetchPage<Name extends CollectionName>(
     createQuery(firebase, definition),
     ...(cursor ? [startAfter(cursor)] : []),
   );
-  const { docs } = await withTimeout(getDocsFromServer(pageQuery), timeoutMs);
+  // `reconnectListeners` rejects every query in progress with `unavailable`.
+  const request = getDocsFromServer(pageQuery).catch((error: unknown) => {
+    if (getErrorCode(error) !== 'unavailable') {
+      throw error;
+    }
+    return getDocsFromServer(pageQuery);
+  });
+  const { docs } = await withTimeout(request, timeoutMs);
   return {
     nextCursor: docs.length === definition.limit ? docs[docs.length - 1] : undefined,
     records: docs.map((snapshot) => fromDocumentData(snapshot.data())),

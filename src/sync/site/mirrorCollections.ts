@@ -79,12 +79,14 @@ export function mirrorCollections(
       defineRecentEventsQuery(siteId, serverMs - RECENT_EVENT_WINDOW_MS),
       () => false,
     ),
+    // The SDK reports a change to listeners in their start order. With this one first, an incident
+    // that is closed is replaced before the next listener can evict it.
+    mirrorQuery(services, defineClosedIncidentsQuery(siteId), ({ status }) => status === 'closed'),
     mirrorQuery(
       services,
       defineUnclosedIncidentsQuery(siteId),
       ({ status }) => status !== 'closed',
     ),
-    mirrorQuery(services, defineClosedIncidentsQuery(siteId), ({ status }) => status === 'closed'),
     mirrorQuery(services, defineActivePanicAlertsQuery(siteId)),
     mirrorQuery(
       services,

@@ -1,0 +1,61 @@
+import { fetchPage, reconnectListeners } from '@/data/services/queries';
+import { defineChangesQuery } from '@/data/services/queryDefinitions';
+import { selectSessionUser } from '@/store';
+import { HOUR_MS } from '@domain';
+
+import { updateUser } from '../../admin/operations/updateUser';
+import { startGate } from '../app/gate/scanDriver';
+import { createIncident } from '../functions/records';
+import { createSiteFixture, getAdminServices, waitUntil } from '../support';
+
+let fixture, guard, phone, runtime;
+
+beforeEach(async () => {
+  fixture = await createSiteFixture();
+  guard = await fixture.addStaff();
+  ({ phone, runtime } = await startGate(guard));
+});
+
+test('a page request survives a reconnection', async () => {
+  const page = fetchPage(phone.firebase, defineChangesQuery('units', fixture.site.id, 0));
+
+  await reconnectListeners(phone.firebase);
+
+  expect((await page).records).toHaveLength(1);
+});
+
+test('an incident stays cached while it moves to the closed query', async () => {
+  const incident = createIncident(guard, { severity: 'low', siteId: fixture.site.id });
+  const getStatus = () => runtime.store.getState().cache.incidents[incident.id]?.status;
+  await fixture.saveRecord('incidents', { ...incident, status: 'resolved' });
+  await waitUntil(() => getStatus() === 'resolved');
+  const statuses = new Set();
+  runtime.store.subscribe(() => statuses.add(getStatus()));
+
+  await fixture.saveRecord('incidents', { ...incident, status: 'closed' });
+  await waitUntil(() => getStatus() === 'closed');
+
+  expect(statuses).not.toContain(undefined);
+});
+
+test('a response that is handled after a suspension does not set the clock back', async () => {
+  const releaseResponse = phone.network.addRule({
+    action: { kind: 'hold_response' },
+    target: 'getServerTime',
+  });
+  const response = runtime.server.call('getServerTime', {});
+  phone.controls.clock.advanceWallClock(HOUR_MS);
+
+  releaseResponse();
+  const { serverNowMs } = await response;
+
+  expect(runtime.clock.getNowMs() - serverNowMs).toBeGreaterThan(HOUR_MS / 2);
+});
+
+test('a role change reaches the session without a sign-in', async () => {
+  await updateUser(getAdminServices(), guard.id, { role: 'supervisor' });
+
+  await waitUntil(() =>
+    expect(selectSessionUser(runtime.store.getState()).role).toBe('supervisor'),
+  );
+});
