@@ -3,7 +3,13 @@ import type { AppState } from '@/store';
 import type { PanicAlert } from '@domain';
 
 import { listenToDocument, reconnectListeners } from '@/data/services/queries';
-import { cacheRecords, observeStore, selectIsAuthenticated, selectSessionPhase } from '@/store';
+import {
+  cacheRecords,
+  observeStore,
+  removeOutboxItems,
+  selectIsAuthenticated,
+  selectSessionPhase,
+} from '@/store';
 import { selectOwnAlert, selectOwnAlertItem } from '@/store/selectors/panic';
 
 import type { SupervisedSource } from '../site/superviseSource';
@@ -25,6 +31,8 @@ function mirrorAlert({ device, firebase, store }: Services, alertId: string): Sy
       alert.state === 'acknowledged' && selectOwnAlert(store.getState())?.state === 'sent';
     store.dispatch(cacheRecords({ panicAlerts: [alert] }));
     saveOwnAlert(store, alert);
+    // The server holds the alert. A late response would cache it as `sent` after it was resolved.
+    store.dispatch(removeOutboxItems([alert.id]));
     if (isNewlyAcknowledged) {
       device.haptics.vibrate('success');
     }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { selectActiveAlertCount } from '@/store';
 import { selectOwnAlert, selectOwnAlertStatus } from '@/store/selectors/panic';
 import { recordDenial } from '@/sync/records/recordDenial';
 
@@ -198,4 +199,18 @@ describe('delivery', () => {
     await waitForStatus(runtime, 'acknowledged');
     expect(selectOwnAlert(runtime.store.getState()).ackByName).toBe(supervisor.displayName);
   });
+});
+
+test('does not count a resolved alert whose write is still unanswered', async () => {
+  const supervisor = await fixture.addStaff('supervisor');
+  const runtime = await startSignedInRuntime(phone, guard);
+  phone.network.addRule({ action: { kind: 'hold_response' }, target: 'commit' });
+  const alertId = sendAlert(runtime);
+  await waitForAlerts();
+
+  await fixture.callAs(supervisor, 'resolvePanic', { alertId });
+  await waitForStatus(runtime, 'resolved');
+
+  expect(runtime.store.getState().outbox.items).toEqual([]);
+  await waitUntil(() => expect(selectActiveAlertCount(runtime.store.getState())).toBe(0));
 });
