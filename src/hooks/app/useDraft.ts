@@ -3,11 +3,12 @@ import { useMemo } from 'react';
 import type { Draft } from '@/store';
 
 import { removeDraft, saveDraft } from '@/store';
+import { discardPhoto } from '@/sync/photos/capturePhoto';
 
 import { useRuntime } from './useRuntime';
 
 export interface DraftAccess<Values> {
-  /** Removes the draft and deletes its photos. */
+  /** Removes the draft and deletes its photos, except those that are queued for upload. */
   discard(): void;
   read(): Draft<Values> | undefined;
   /** Removes the draft and keeps its photos, which the outbox now owns. */
@@ -17,14 +18,15 @@ export interface DraftAccess<Values> {
 
 /** Form input that outlasts process death. Saving does not render the caller again. */
 export function useDraft<Values>(draftKey: string): DraftAccess<Values> {
-  const { photos, store } = useRuntime();
+  const runtime = useRuntime();
+  const { store } = runtime;
   return useMemo(() => {
     const read = (): Draft<Values> | undefined =>
       store.getState().drafts[draftKey] as Draft<Values> | undefined;
     const remove = (): void => void store.dispatch(removeDraft(draftKey));
     return {
       discard() {
-        read()?.photoKeys.forEach((photoKey) => void photos.deletePhoto(photoKey));
+        read()?.photoKeys.forEach((photoKey) => discardPhoto(runtime, photoKey));
         remove();
       },
       read,
@@ -35,5 +37,5 @@ export function useDraft<Values>(draftKey: string): DraftAccess<Values> {
         store.dispatch(saveDraft({ draft, draftKey }));
       },
     };
-  }, [draftKey, photos, store]);
+  }, [draftKey, runtime, store]);
 }
