@@ -33,6 +33,8 @@ export type OutboxItemKind = keyof OutboxPayloads;
 /** `refused` and `photo_missing` are permanent: the item has failed and is not retried. */
 export type OutboxError = 'photo_missing' | 'refused' | 'transient' | 'unauthenticated';
 
+export type SendState = 'failed' | 'pending';
+
 export type OutboxItem<Kind extends OutboxItemKind = OutboxItemKind> = {
   [EachKind in Kind]: {
     attempts: number;

@@ -20,6 +20,7 @@ export * from './ResultBanner';
 export * from './RowGroup';
 export * from './RowSurface';
 export * from './SearchField';
+export * from './SendStatePill';
 export * from './SettingsRow';
 export * from './StateView';
 export * from './Stepper';

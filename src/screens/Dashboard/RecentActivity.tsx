@@ -14,9 +14,9 @@ import { AccessEventRow } from '@/components/organisms/history';
 import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import {
   LATEST_EVENT_COUNT,
+  selectEventSendStates,
   selectIsOffline,
   selectLatestEvents,
-  selectPendingRecords,
 } from '@/store';
 
 /** A row with a one-line title at a font scale of 1. Taller rows make the parent scroll. */
@@ -32,7 +32,7 @@ export function RecentActivity({
   const navigation = useNavigation<AppNavigation>();
   const { fontScale } = useWindowDimensions();
   const latestEvents = useStoreSelector(selectLatestEvents);
-  const pendingEvents = useStoreSelector(selectPendingRecords).events;
+  const sendStates = useStoreSelector(selectEventSendStates);
   const isLoaded = useStoreSelector((state) => state.cache.loadedCollections.accessEvents);
   const isOffline = useStoreSelector(selectIsOffline);
   const timeFormatter = useTimeFormatter();
@@ -69,9 +69,9 @@ export function RecentActivity({
           isCompact
           isFirst={index === 0}
           isLast={index === events.length - 1}
-          isPending={pendingEvents.has(event.id)}
           key={event.id}
           onPress={openEvent}
+          sendState={sendStates.get(event.id)}
           timeText={timeFormatter.formatTimestamp(event.at, nowMs)}
         />
       ))}

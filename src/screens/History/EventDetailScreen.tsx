@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 
 import type { StackRouteProps } from '@/navigation/routes';
 
-import { Notice, SectionTitle, StackScreen } from '@/components';
+import { Notice, SectionTitle, SEND_STATE_STYLES, StackScreen } from '@/components';
 import { EventFacts, EventNotes, EventSummary } from '@/components/organisms/history';
 import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import { PhotoThumbnail } from '@/screens/Photos';
-import { selectIsEventPending } from '@/store';
+import { selectEventSendStates } from '@/store';
 
 const PHOTO_SIZE = 160;
 
@@ -23,17 +22,16 @@ export function EventDetailScreen({
   const { id } = route.params.event;
   // The server's copy replaces a pending event while the screen is open.
   const event = useStoreSelector((state) => state.cache.accessEvents[id]) ?? route.params.event;
-  const isPending = useStoreSelector((state) => selectIsEventPending(state, id));
+  const sendState = useStoreSelector(selectEventSendStates).get(id);
 
   return (
     <StackScreen onBack={navigation.goBack} title={t('detail.title')}>
       <EventSummary event={event} />
-      {isPending && (
+      {sendState && (
         <Notice
-          icon={CloudUpload}
-          message={t('detail.pending')}
-          title={t('common:states.pending')}
-          tone="warning"
+          {...SEND_STATE_STYLES[sendState]}
+          message={t(`detail.${sendState}`)}
+          title={t(`common:states.${sendState}`)}
         />
       )}
       {event.missedExit && (

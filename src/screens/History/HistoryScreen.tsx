@@ -18,7 +18,7 @@ import {
 } from '@/components/organisms/history';
 import { useNowMs, useRuntime, useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import { useHistoryEvents, useHistoryFilters } from '@/hooks/history';
-import { selectPendingRecords } from '@/store';
+import { selectEventSendStates } from '@/store';
 import { hasActiveFilters } from '@/utils/historyFilters';
 
 export function HistoryScreen({ navigation, route }: TabRouteProps<'History'>): ReactElement {
@@ -31,7 +31,7 @@ export function HistoryScreen({ navigation, route }: TabRouteProps<'History'>): 
     nowMs,
   );
   const { events, loadNextPage, retry, status } = useHistoryEvents(criteria);
-  const pendingRecords = useStoreSelector(selectPendingRecords);
+  const sendStates = useStoreSelector(selectEventSendStates);
   const listRef = useRef<AccessEventListRef>(null);
   const openEvent = useCallback(
     (event: AccessEvent) => navigation.navigate('EventDetail', { event }),
@@ -74,8 +74,8 @@ export function HistoryScreen({ navigation, route }: TabRouteProps<'History'>): 
           nowMs={nowMs}
           onEndReached={loadNextPage}
           onPressEvent={openEvent}
-          pendingEventIds={pendingRecords.events}
           ref={listRef}
+          sendStates={sendStates}
           timeFormatter={timeFormatter}
         />
       ) : (

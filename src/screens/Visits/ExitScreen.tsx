@@ -6,21 +6,21 @@ import { useTranslation } from 'react-i18next';
 
 import type { StackRouteProps } from '@/navigation/routes';
 
-import { ActionBar, Button, FormTextField, StackScreen, StateView } from '@/components';
+import { ActionBar, Button, NoteField, StackScreen, StateView } from '@/components';
 import { VisitCard } from '@/components/organisms/visits';
 import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import { useExitForm } from '@/hooks/visits';
 import { PhotoThumbnail } from '@/screens/Photos';
-import { selectIsVisitPending, selectSite } from '@/store';
-import { isOverstay, MAX_NOTE_LENGTH } from '@domain';
+import { selectEventSendStates, selectSite } from '@/store';
+import { getEntryEventId, isOverstay } from '@domain';
 
 export function ExitScreen({ navigation, route }: StackRouteProps<'Exit'>): ReactElement {
   const { visitId } = route.params;
-  const { t } = useTranslation(['visits', 'common']);
+  const { t } = useTranslation('visits');
   const { control, exitEvent, submit, visit } = useExitForm(visitId, () =>
     navigation.popTo('Tabs', { screen: 'Dashboard' }),
   );
-  const isPending = useStoreSelector((state) => selectIsVisitPending(state, visitId));
+  const sendState = useStoreSelector(selectEventSendStates).get(getEntryEventId(visitId));
   const site = useStoreSelector(selectSite);
   const timeFormatter = useTimeFormatter();
   const nowMs = useNowMs();
@@ -60,23 +60,11 @@ export function ExitScreen({ navigation, route }: StackRouteProps<'Exit'>): Reac
         durationText={timeFormatter.formatDuration(Math.max(0, nowMs - visit.entryAt))}
         entryTimeText={timeFormatter.formatDateTime(visit.entryAt, nowMs)}
         isOverstay={isOverstay(visit, site, nowMs)}
-        isPending={isPending}
         photo={visit.photoKey ? <PhotoThumbnail photoKey={visit.photoKey} size={88} /> : undefined}
+        sendState={sendState}
         visit={visit}
       />
-      <FormTextField
-        control={control}
-        isOptional
-        label={t('exit.note')}
-        multiline
-        name="note"
-        placeholder={t('exit.notePlaceholder')}
-        rules={{
-          validate: (note) =>
-            note.trim().length <= MAX_NOTE_LENGTH ||
-            t('common:fields.tooLong', { max: MAX_NOTE_LENGTH }),
-        }}
-      />
+      <NoteField control={control} label={t('exit.note')} placeholder={t('exit.notePlaceholder')} />
     </StackScreen>
   );
 }

@@ -24,8 +24,8 @@ import {
 import { InsideEmptyState, VisitRow } from '@/components/organisms/visits';
 import { useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import { useInsideList } from '@/hooks/visits';
-import { selectIsOffline, selectPendingRecords } from '@/store';
-import { isOverstay } from '@domain';
+import { selectEventSendStates, selectIsOffline } from '@/store';
+import { getEntryEventId, isOverstay } from '@domain';
 
 export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElement {
   const { t } = useTranslation(['visits', 'common']);
@@ -33,7 +33,7 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
   const { clearFilters, insideCount, isLoaded, isOverstayOnly, listedVisits, nowMs, query, site } =
     list;
   const isOffline = useStoreSelector(selectIsOffline);
-  const pendingVisits = useStoreSelector(selectPendingRecords).visits;
+  const sendStates = useStoreSelector(selectEventSendStates);
   const timeFormatter = useTimeFormatter();
   const listRef = useRef<FlashListRef<Visit>>(null);
   const isSelectedTab = useNavigationState(
@@ -57,8 +57,8 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
       isFirst={index === 0}
       isLast={index === listedVisits.length - 1}
       isOverstay={isOverstay(visit, site, nowMs)}
-      isPending={pendingVisits.has(visit.id)}
       onPress={openExit}
+      sendState={sendStates.get(getEntryEventId(visit.id))}
       visit={visit}
     />
   );

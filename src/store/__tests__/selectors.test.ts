@@ -7,7 +7,9 @@ import {
   createStore,
   recordOutboxError,
   saveOutboxItems,
+  selectEventSendStates,
   selectInsideVisits,
+  selectLatestEvents,
   selectPass,
   selectSyncState,
   selectTodayCounts,
@@ -43,6 +45,37 @@ describe('server state plus outbox items', () => {
 
     expect(selectInsideVisits(store.getState())).toHaveLength(1);
     expect(selectTodayCounts(store.getState()).entry).toBe(1);
+  });
+
+  test("today's count adds the cached and the pending entries", () => {
+    const { store, visit } = createStoreWithEntry();
+
+    store.dispatch(cacheRecords({ accessEvents: [createEntryEvent({ ...visit, id: 'other' })] }));
+
+    expect(selectTodayCounts(store.getState()).entry).toBe(2);
+  });
+
+  test('the latest events place a pending event among the cached ones by time', () => {
+    const { store, visit } = createStoreWithEntry();
+    const accessEvents = [-4, 2, -1, -3, 1, -2].map((offsetMs) =>
+      createEntryEvent({ ...visit, entryAt: visit.entryAt + offsetMs, id: `visit${offsetMs}` }),
+    );
+
+    store.dispatch(cacheRecords({ accessEvents }));
+
+    const offsets = selectLatestEvents(store.getState()).map(({ at }) => at - visit.entryAt);
+    expect(offsets).toEqual([2, 1, 0, -1, -2]);
+  });
+
+  test('a pending exit takes the visitor off the inside list', () => {
+    const { store, visit } = createStoreWithEntry();
+    const payload = { exit: { exitAt: Date.now(), id: 'exit-1', visitId: visit.id }, visit };
+
+    store.dispatch(
+      saveOutboxItems([createOutboxItem({ createdAt: 0, id: 'exit-1', kind: 'exit', payload })]),
+    );
+
+    expect(selectInsideVisits(store.getState())).toEqual([]);
   });
 
   test('a snapshot from before the exit does not put the visitor inside again', () => {
@@ -109,6 +142,14 @@ describe('sync state', () => {
     store.dispatch(updateStatus({ isNetworkConnected: false }));
 
     expect(selectSyncState(store.getState())).toBe('pending');
+  });
+
+  test('the event of a refused item is failed', () => {
+    const { item, store, visit } = createStoreWithEntry();
+
+    store.dispatch(recordOutboxError({ error: 'refused', itemId: item.id }));
+
+    expect(selectEventSendStates(store.getState()).get(createEntryEvent(visit).id)).toBe('failed');
   });
 
   test('a refused item makes the state failed', () => {

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { AccessEvent, Movement, TimeRange, Visit } from '@domain';
 
 import type { AppState } from '../createStore';
+import type { SendState } from '../outboxItems';
 
 import { selectPendingRecords } from './pendingRecords';
 
@@ -97,12 +98,14 @@ export function selectInsideVisitOfPass(state: AppState, passId: string): Visit 
   return selectInsideVisits(state).find((visit) => visit.passId === passId);
 }
 
-export function selectIsVisitPending(state: AppState, visitId: string): boolean {
-  return selectPendingRecords(state).visits.has(visitId);
+/** True when the visit is in the outbox or the cache. */
+export function selectHasVisit(state: AppState, visitId: string): boolean {
+  return selectPendingRecords(state).visits.has(visitId) || visitId in state.cache.visits;
 }
 
-export function selectIsEventPending(state: AppState, eventId: string): boolean {
-  return selectPendingRecords(state).events.has(eventId);
+/** By event id. An event that is not in the outbox has no entry. */
+export function selectEventSendStates(state: AppState): ReadonlyMap<string, SendState> {
+  return selectPendingRecords(state).sendStates;
 }
 
 export function countMovements(events: AccessEvent[], range: TimeRange | null): MovementCounts {

@@ -4,8 +4,9 @@ import type { AccessEvent, StaffMember, Visit } from '@domain';
 
 import { applyExit, createEntryEvent, createExitEvent, createVisit } from '@domain';
 
-import type { OutboxItem } from '../outboxItems';
+import type { OutboxItem, SendState } from '../outboxItems';
 
+import { hasItemFailed } from '../outboxItems';
 import { selectSessionUser } from './session';
 import { selectOutboxItems } from './sync';
 
@@ -40,9 +41,10 @@ export const selectPendingRecords = createSelector(
   (items, user) => {
     const events = new Map<string, AccessEvent>();
     const exitVisitIds = new Set<string | undefined>();
+    const sendStates = new Map<string, SendState>();
     const visits = new Map<string, Visit>();
     if (!user) {
-      return { events, exitVisitIds, visits };
+      return { events, exitVisitIds, sendStates, visits };
     }
     for (const item of items) {
       let records = expectedRecordsByPayload.get(item.payload);
@@ -52,6 +54,7 @@ export const selectPendingRecords = createSelector(
       }
       for (const event of records.events) {
         events.set(event.id, event);
+        sendStates.set(event.id, hasItemFailed(item) ? 'failed' : 'pending');
         if (event.movement === 'exit') {
           exitVisitIds.add(event.visitId);
         }
@@ -60,6 +63,6 @@ export const selectPendingRecords = createSelector(
         visits.set(records.visit.id, records.visit);
       }
     }
-    return { events, exitVisitIds, visits };
+    return { events, exitVisitIds, sendStates, visits };
   },
 );

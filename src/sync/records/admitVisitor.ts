@@ -5,8 +5,8 @@ import {
   createOutboxItem,
   removeOutboxItems,
   requireSessionUser,
+  selectHasVisit,
   selectInsideVisits,
-  selectIsVisitPending,
   selectOutboxItems,
 } from '@/store';
 import { closeMissedVisits, createVisit } from '@domain';
@@ -36,7 +36,7 @@ export async function admitVisitor(
   const { outbox, persistence, store } = services;
   const { entry, pass } = admission;
   const state = store.getState();
-  if (selectIsVisitPending(state, entry.id) || state.cache.visits[entry.id]) {
+  if (selectHasVisit(state, entry.id)) {
     await persistence.flushRecords();
     return { outcome: 'admitted' };
   }

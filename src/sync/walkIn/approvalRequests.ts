@@ -2,7 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { OpenWalkIn, WalkIn, WalkInVisitor } from '@/store/selectors/walkIns';
 
-import { cacheRecords, selectIsOffline, selectIsVisitPending } from '@/store';
+import { cacheRecords, selectHasVisit, selectIsOffline } from '@/store';
 import { selectOpenWalkIn } from '@/store/selectors/walkIns';
 
 import type { Services } from '../types';
@@ -78,6 +78,5 @@ async function sendRequest(services: Services, walkIn: WalkIn, requestId: string
 
 function wasClosedWithoutEntry({ store }: Services, walkInId: string): boolean {
   const state = store.getState();
-  const hasVisit = selectIsVisitPending(state, walkInId) || walkInId in state.cache.visits;
-  return !hasVisit && !selectOpenWalkIn(state, walkInId);
+  return !selectHasVisit(state, walkInId) && !selectOpenWalkIn(state, walkInId);
 }

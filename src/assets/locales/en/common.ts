@@ -100,6 +100,7 @@ export const common = {
     supervisor: 'Supervisor',
   },
   states: {
+    failed: 'Not sent',
     loading: 'Loading',
     offline: 'Offline',
     pending: 'Pending',

@@ -16,6 +16,7 @@ export const history = {
   detail: {
     approval: 'Approval',
     companions: 'Companions',
+    failed: 'The server did not accept this record. Only this phone has it.',
     guard: 'Guard',
     missedExit: 'No exit was logged. The visit was closed when this visitor came in again.',
     missedExitTitle: 'Missed exit',

@@ -103,6 +103,7 @@ export const common: Translation<typeof english> = {
     supervisor: 'Supervisor',
   },
   states: {
+    failed: 'No enviado',
     loading: 'Cargando',
     offline: 'Sin conexión',
     pending: 'Pendiente',

@@ -19,6 +19,7 @@ export const history: Translation<typeof english> = {
   detail: {
     approval: 'Autorización',
     companions: 'Acompañantes',
+    failed: 'El servidor no aceptó este registro. Solo está en este teléfono.',
     guard: 'Guardia',
     missedExit: 'No se registró la salida. La visita se cerró cuando el visitante volvió a entrar.',
     missedExitTitle: 'Salida no registrada',

@@ -5,6 +5,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { SendStateProps } from '@/components';
 import type { TimeFormatter } from '@/utils';
 import type { AccessEvent } from '@domain';
 
@@ -25,8 +26,9 @@ interface AccessEventListProps {
   onEndReached: () => void;
   /** Must be stable, or every row renders again. */
   onPressEvent: (event: AccessEvent) => void;
-  pendingEventIds: { has(eventId: string): boolean };
   ref?: Ref<AccessEventListRef>;
+  /** By event id. */
+  sendStates: ReadonlyMap<string, SendStateProps['sendState']>;
   timeFormatter: TimeFormatter;
 }
 
@@ -36,8 +38,8 @@ export function AccessEventList({
   nowMs,
   onEndReached,
   onPressEvent,
-  pendingEventIds,
   ref,
+  sendStates,
   timeFormatter,
 }: AccessEventListProps): ReactElement {
   const { formatDay, formatTime, formatWeekday, getDayIndex } = timeFormatter;
@@ -60,8 +62,8 @@ export function AccessEventList({
         event={item.event}
         isFirst={item.isFirst}
         isLast={item.isLast}
-        isPending={pendingEventIds.has(item.event.id)}
         onPress={onPressEvent}
+        sendState={sendStates.get(item.event.id)}
         timeText={formatTime(item.event.at)}
       />
     );

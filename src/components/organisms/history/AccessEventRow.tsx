@@ -1,22 +1,21 @@
 import type { ReactElement } from 'react';
 
-import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { SendStateProps } from '@/components';
 import type { AccessEvent } from '@domain';
 
-import { AppText, IconDisc, ListRow, MetaLine, Pill, PlateTag } from '@/components';
+import { AppText, IconDisc, ListRow, MetaLine, PlateTag, SendStatePill } from '@/components';
 
 import { MOVEMENT_STYLES } from './movementStyles';
 
-interface AccessEventRowProps {
+interface AccessEventRowProps extends SendStateProps {
   event: AccessEvent;
   /** One fact after the movement: the reason of a denial, otherwise the unit. */
   isCompact?: boolean;
   isFirst?: boolean;
   isLast?: boolean;
-  isPending?: boolean;
   onPress: (event: AccessEvent) => void;
   timeText: string;
 }
@@ -26,8 +25,8 @@ export const AccessEventRow = memo(function AccessEventRow({
   isCompact,
   isFirst,
   isLast,
-  isPending,
   onPress,
+  sendState,
   timeText,
 }: AccessEventRowProps): ReactElement {
   const { t } = useTranslation(['history', 'common']);
@@ -36,11 +35,11 @@ export const AccessEventRow = memo(function AccessEventRow({
   const movementText = missedExit ? t('row.missedExit') : t(`common:movements.${movement}`);
   const reasonText = reason && t(`common:denialReasons.${reason}`);
   const unitText = unitLabel && t('common:visitor.unit', { label: unitLabel });
-  const pendingText = isPending && t('common:states.pending');
+  const stateText = sendState && t(`common:states.${sendState}`);
   const parts = isCompact
     ? [movementText, reasonText ?? unitText]
     : [movementText, unitLabel, plate && <PlateTag plate={plate} />, reasonText];
-  const labelParts = [title, movementText, unitText, plate, reasonText, timeText, pendingText];
+  const labelParts = [title, movementText, unitText, plate, reasonText, timeText, stateText];
 
   return (
     <ListRow
@@ -56,7 +55,7 @@ export const AccessEventRow = memo(function AccessEventRow({
           <AppText tone="secondary" variant="caption">
             {timeText}
           </AppText>
-          {pendingText && <Pill icon={CloudUpload} label={pendingText} tone="warning" />}
+          {sendState && <SendStatePill sendState={sendState} />}
         </>
       }
     />

@@ -42,7 +42,7 @@ export function VisitCard({
           <AppText tone="secondary">{t('common:visitor.unit', { label: visit.unitLabel })}</AppText>
         </View>
       </View>
-      {(marks.isOverstay || marks.isPending) && (
+      {(marks.isOverstay || marks.sendState) && (
         <View style={styles.marks}>
           <VisitMarks {...marks} />
         </View>

@@ -21,8 +21,8 @@ interface VisitRowProps extends RowPosition, VisitMarksProps {
 export const VisitRow = memo(function VisitRow({
   durationText,
   isOverstay,
-  isPending,
   onPress,
+  sendState,
   visit,
   ...position
 }: VisitRowProps): ReactElement {
@@ -35,7 +35,7 @@ export const VisitRow = memo(function VisitRow({
     companions > 0 && t('common:visitor.companions', { count: companions }),
     durationText,
     isOverstay && t('overstay'),
-    isPending && t('common:states.pending'),
+    sendState && t(`common:states.${sendState}`),
   ];
 
   return (
@@ -59,7 +59,7 @@ export const VisitRow = memo(function VisitRow({
           <AppText tone="secondary" variant="caption">
             {durationText}
           </AppText>
-          <VisitMarks isOverstay={isOverstay} isPending={isPending} />
+          <VisitMarks isOverstay={isOverstay} sendState={sendState} />
         </>
       }
     />

@@ -45,6 +45,14 @@ test('a row names the denial of an unidentified code', () => {
   expect(screen.getByLabelText('Unknown visitor, Denied, Invalid code, 14:32')).toBeTruthy();
 });
 
+test('a row says that a failed event was not sent', () => {
+  renderComponent(
+    <AccessEventRow event={ENTRY} onPress={jest.fn()} sendState="failed" timeText="14:32" />,
+  );
+
+  expect(screen.getByText('Not sent')).toBeTruthy();
+});
+
 describe('a custom date range', () => {
   function openCustomRange(onChange = jest.fn()) {
     renderComponent(
