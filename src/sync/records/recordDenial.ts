@@ -35,7 +35,8 @@ export function recordDenial({ clock, outbox, store }: Services, denial: Denial)
   };
   const item = createOutboxItem({
     createdAt: event.at,
-    id: event.id,
+    // A walk-in uses one id for its denied event and its visit, and both can be in the outbox.
+    id: `${event.id}-denial`,
     kind: 'denial',
     payload: event,
   });

@@ -1,6 +1,6 @@
 import type { OpenWalkIn } from '@/store/selectors/walkIns';
 
-import { observeStore } from '@/store';
+import { observeStore, selectHasVisit } from '@/store';
 import { isWalkInStale, selectOpenWalkIns } from '@/store/selectors/walkIns';
 
 import type { Services } from '../types';
@@ -32,16 +32,19 @@ export function startWalkInMonitor(services: Services): () => void {
     }
   }
 
-  // Until the listeners have caught up, a stale walk-in may have a decline that is not cached.
+  // Until the listeners have caught up, an unanswered walk-in may have a decline that is not cached.
   function closeStaleWalkIns(): void {
-    if (store.getState().status.isCaughtUp) {
-      getWalkIns()
-        .filter(
-          (walkIn) => isWalkInStale(walkIn, clock.getNowMs()) && !hasUnrecordedDecline(walkIn),
-        )
-        .forEach((walkIn) => closeWalkIn(services, walkIn));
-    }
+    const { isCaughtUp } = store.getState().status;
+    getWalkIns()
+      .filter(({ request }) => isCaughtUp || request?.state === 'approved')
+      .filter((walkIn) => isWalkInStale(walkIn, clock.getNowMs()) && !hasUnrecordedDecline(walkIn))
+      .forEach((walkIn) => closeWalkIn(services, walkIn));
   }
+
+  // A process that died during Admit leaves the walk-in of a visitor who has entered.
+  getWalkIns()
+    .filter(({ id }) => selectHasVisit(store.getState(), id))
+    .forEach((walkIn) => closeWalkIn(services, walkIn));
 
   // The calls of the previous process ended with it.
   getWalkIns()

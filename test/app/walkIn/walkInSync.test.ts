@@ -1,6 +1,13 @@
 import { selectOpenWalkIns, WALK_IN_RETENTION_MS } from '@/store/selectors/walkIns';
 import { signIn } from '@/sync/session/signIn';
-import { admitWalkIn, askHost, askHostAgain, getWalkInState, updateWalkIn } from '@/sync/walkIn';
+import {
+  admitWalkIn,
+  admitWithoutCode,
+  askHost,
+  askHostAgain,
+  getWalkInState,
+  updateWalkIn,
+} from '@/sync/walkIn';
 
 import { SAMPLE_JPEG_BASE64 } from '../../../dev/fakes/sampleJpeg';
 import { waitUntil } from '../../support';
@@ -144,4 +151,42 @@ test('stays open when storage refuses the entry', async () => {
   await expect(admitWalkIn(runtime, getWalkIn(), 'Delivery')).rejects.toThrow();
 
   expect(getWalkIn().id).toBe(walkInId);
+});
+
+test('closes a stale approved walk-in while offline', async () => {
+  const walkInId = openWalkIn();
+  await waitForState('awaiting');
+  await answerRequest(fixture, 'approved');
+  await waitForState('approved');
+  phone.goOffline();
+  updateWalkIn(runtime, walkInId, { askedAt: Date.now() - WALK_IN_RETENTION_MS - 1000 });
+
+  await restartRuntime();
+
+  expect(getWalkIn()).toBeUndefined();
+});
+
+test('keeps both the queued decline and the override of one walk-in', async () => {
+  openWalkIn();
+  await waitForState('awaiting');
+  phone.network.addRule({ action: { kind: 'hold' }, target: 'commit' });
+  await answerRequest(fixture, 'declined');
+  await waitUntil(() => getWalkIn().isDeclineRecorded === true);
+
+  await admitWalkIn(runtime, getWalkIn(), 'Delivery');
+
+  expect(runtime.store.getState().outbox.items).toMatchObject([
+    { kind: 'denial' },
+    { kind: 'entry' },
+  ]);
+});
+
+test('closes the walk-in of an entry that was stored just before process death', async () => {
+  phone.goOffline();
+  const id = openWalkIn();
+  await admitWithoutCode(runtime, getWalkIn(), { approval: 'override', id, overrideNote: 'Taxi' });
+
+  await restartRuntime();
+
+  expect(getWalkIn()).toBeUndefined();
 });
