@@ -10,9 +10,13 @@ import { createFaultList } from '../fakes/createFaultList';
 /** `offline` resets every request; `stalled` answers none, and resets them when the mode changes. */
 export type NetworkMode = 'offline' | 'online' | 'stalled';
 
-/** `commit` and `batchGet` are the write and the read of `firebase/firestore/lite`. */
+/**
+ * `commit` and `batchGet` are the write and the read of `firebase/firestore/lite`. `channel` carries
+ * the queries and listeners of a browser.
+ */
 export type RequestTarget =
   | 'batchGet'
+  | 'channel'
   | 'commit'
   | 'lookup'
   | 'photoDownload'

@@ -78,7 +78,7 @@ export const scenarios: Scenarios = {
       await openHistory(context);
       await context.page.getByText(context.t('history:list.emptyHint')).waitFor();
       await context.capture('log');
-      await context.phone.stall();
+      context.phone.network.addRule({ action: { kind: 'hold' }, target: 'channel' });
       await context.page.getByRole('searchbox').fill('marta');
       await context.capture('loading');
       await context.page.getByText(context.t('history:list.failedTitle')).waitFor();

@@ -102,7 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     gap: spacing.xs,
     paddingLeft: spacing.xs,
     paddingRight: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
   sheet: {
     backgroundColor: colors.background,

@@ -53,14 +53,14 @@ export function SettingsScreen({ navigation }: TabRouteProps<'Settings'>): React
       )}
       <SectionTitle title={t('sections.phone')} />
       <PreferenceRows />
+      <SectionTitle title={t('sections.permissions')} />
+      <PermissionRows />
       <SettingsRow
         icon={LogOut}
         onPress={() => navigation.navigate('SignOut')}
         title={t('session:signOut.action')}
         tone="danger"
       />
-      <SectionTitle title={t('sections.permissions')} />
-      <PermissionRows />
       <AppText isCentered tone="secondary" variant="caption">
         {t('version', { version: device.appVersion })}
       </AppText>

@@ -94,8 +94,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexBasis: '30%',
     flexGrow: 1,
     gap: spacing.xs,
-    justifyContent: 'center',
     paddingHorizontal: 2,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
 }));

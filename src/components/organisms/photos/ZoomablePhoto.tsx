@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 
 // Enough to read a plate on a photo of a whole car.
@@ -22,12 +22,19 @@ export function ZoomablePhoto({
 }: ZoomablePhotoProps): ReactElement {
   const [{ height, width }, setViewport] = useState({ height: 0, width: 0 });
   const scale = isZoomed ? ZOOM_SCALE : 1;
-  const centerOffset = (scale - 1) / 2;
+  const horizontalScroll = useRef<ScrollView>(null);
+  const verticalScroll = useRef<ScrollView>(null);
+
+  function scrollToCenter(): void {
+    const offsetRatio = (scale - 1) / 2;
+    horizontalScroll.current?.scrollTo({ animated: false, x: width * offsetRatio });
+    verticalScroll.current?.scrollTo({ animated: false, y: height * offsetRatio });
+  }
 
   return (
     <View onLayout={({ nativeEvent }) => setViewport(nativeEvent.layout)} style={styles.fill}>
-      <ScrollView contentOffset={{ x: 0, y: height * centerOffset }} key={scale}>
-        <ScrollView contentOffset={{ x: width * centerOffset, y: 0 }} horizontal>
+      <ScrollView onContentSizeChange={scrollToCenter} ref={verticalScroll}>
+        <ScrollView horizontal onContentSizeChange={scrollToCenter} ref={horizontalScroll}>
           <Image
             accessible
             aria-label={label}
