@@ -1,7 +1,8 @@
 import { getAlphanumericRuns } from './alphanumeric';
 import { normalizeTypedCode } from './typedCodes';
 
-const PLATE_PATTERN = /^[\p{L}\p{M}\p{N}-]{2,10}$/u;
+const PLATE_LENGTH_PATTERN = /^.{2,10}$/u;
+const MARK_OR_HYPHEN_PATTERN = /[\p{M}-]/gu;
 
 /** Uppercases, removes whitespace, and maps full-width characters and dashes to plain ones. */
 export function normalizePlate(text: string): string {
@@ -10,5 +11,6 @@ export function normalizePlate(text: string): string {
 
 /** `plate` is a normalized plate: 2 to 10 letters, digits or hyphens, in any script. */
 export function isValidPlate(plate: string): boolean {
-  return PLATE_PATTERN.test(plate) && getAlphanumericRuns(plate).length > 0;
+  const characters = plate.replace(MARK_OR_HYPHEN_PATTERN, '');
+  return PLATE_LENGTH_PATTERN.test(plate) && getAlphanumericRuns(characters)[0] === characters;
 }
