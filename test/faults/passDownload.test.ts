@@ -1,6 +1,6 @@
-import { selectPass, selectPassCount, selectSyncState } from '@/store';
+import { selectPass, selectPassCount, selectPassesSyncedAt, selectSyncState } from '@/store';
 import { signIn } from '@/sync/session/signIn';
-import { DAY_MS, toDocumentData } from '@domain';
+import { DAY_MS, MINUTE_MS, toDocumentData } from '@domain';
 
 import { addTestCleanup, createSiteFixture, getAdminServices, waitUntil } from '../support';
 import { createPhone } from '../support/phone/createPhone';
@@ -82,4 +82,17 @@ test('the cache keeps its passes when a sync is attempted offline', async () => 
   await runtime.syncNow();
 
   expect(selectPassCount(runtime.store.getState())).toBe(1);
+});
+
+test('the cached passes are refreshed every 5 min', async () => {
+  const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
+  addTestCleanup(() => setIntervalSpy.mockRestore());
+  const { runtime } = await startSyncedPhone(await createSiteFixture());
+  const getSyncedAt = () => selectPassesSyncedAt(runtime.store.getState());
+  const firstSyncedAt = getSyncedAt();
+  const [refresh] = setIntervalSpy.mock.calls.findLast(([, delayMs]) => delayMs === 5 * MINUTE_MS);
+
+  refresh();
+
+  await waitUntil(() => expect(getSyncedAt()).toBeGreaterThan(firstSyncedAt));
 });
