@@ -18,7 +18,7 @@ export const alerts: Translation<typeof english> = {
     alreadyAcknowledged: 'Ya la atendió {{name}}',
     alreadyResolved: 'Esta alerta ya está resuelta',
     failed: 'El cambio no se confirmó',
-    failedHint: 'Revisa la conexión e inténtalo de nuevo.',
+    failedHint: 'Revisa tu conexión e inténtalo de nuevo.',
     resolved: 'Alerta resuelta',
   },
   outdated: {
@@ -28,7 +28,7 @@ export const alerts: Translation<typeof english> = {
     },
     offline: {
       hint: 'Puede haber alertas más recientes. Para responder necesitas conexión.',
-      title: 'Estás sin conexión',
+      title: 'Sin conexión',
     },
   },
   panic: {
@@ -45,7 +45,7 @@ export const alerts: Translation<typeof english> = {
       hint: 'Un supervisor ya la resolvió.',
       title: 'Esta alerta ya no está abierta',
     },
-    guard: 'Guardia',
+    guard: 'Admitido por',
     inside: 'Sigue dentro',
     moreProblems: '{{problem}} y {{extraCount}} más',
     needsConnection: 'Para resolver una alerta necesitas conexión.',

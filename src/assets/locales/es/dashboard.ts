@@ -15,7 +15,7 @@ export const dashboard: Translation<typeof english> = {
     exitsToday: 'Salidas hoy',
     supervisorAlerts: 'Alertas de supervisor',
     unavailable: 'No disponible sin conexión',
-    visitorsInside: 'Visitas dentro',
+    visitorsInside: 'Visitantes dentro',
   },
   noActivityHint: 'Aquí verás entradas y salidas.',
   noActivityTitle: 'Sin actividad reciente',
@@ -23,7 +23,7 @@ export const dashboard: Translation<typeof english> = {
   sync: {
     failed_one: '{{count}} con error',
     failed_other: '{{count}} con error',
-    hint: 'Abre los elementos pendientes',
+    hint: 'Abre los pendientes',
     needs_password: 'En pausa',
     offline: 'Sin conexión',
     pending_one: '{{count}} pendiente',

@@ -19,7 +19,7 @@ export const gate: Translation<typeof english> = {
     photoRejected: 'Esta entrada necesita una foto. Tómala y vuelve a admitir.',
     photoRequired: 'Toma una foto para admitir',
     refused: 'Se rechazó la entrada. Vuelve a escanear el pase.',
-    storageFailed: 'El teléfono no pudo guardar la entrada. Libera espacio y vuelve a intentarlo.',
+    storageFailed: 'El teléfono no pudo guardar la entrada. Libera espacio y inténtalo de nuevo.',
     watchlistNoteRequired: 'Añade una nota para admitir',
     watchlistRejected:
       'Acaban de añadir a este visitante a la lista de vigilancia. Añade una nota para admitirlo.',
@@ -35,7 +35,7 @@ export const gate: Translation<typeof english> = {
     invalidShortCode: 'Ningún pase tiene este código',
     notCached: 'Este pase aún no está en el teléfono',
     refused: 'No se aceptó tu sesión',
-    revokedAt: 'Cancelado {{time}}',
+    revokedAt: 'Revocado {{time}}',
     startsAt: 'Empieza {{time}}',
     validPass: 'Pase válido',
     verifiedOffline: 'Verificado sin conexión',
@@ -65,12 +65,12 @@ export const gate: Translation<typeof english> = {
     wrongLength: 'Un código corto tiene 8 caracteres. Este tiene {{length}}.',
   },
   denial: {
-    failed: 'El teléfono no pudo guardar esta denegación en el historial.',
-    recorded: 'Quedó en el historial como denegada',
+    failed: 'El teléfono no pudo guardar esta denegación en el Historial.',
+    recorded: 'Quedó en el Historial como denegada',
   },
   deny: {
     confirm: 'Denegar entrada',
-    failed: 'El teléfono no pudo guardar la denegación. Libera espacio y vuelve a intentarlo.',
+    failed: 'El teléfono no pudo guardar la denegación. Libera espacio y inténtalo de nuevo.',
     note: 'Detalles',
     noteRequired: 'Describe el motivo.',
     reason: 'Motivo',

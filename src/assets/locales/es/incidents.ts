@@ -66,7 +66,7 @@ export const incidents: Translation<typeof english> = {
     allow: 'Permitir',
     denied: { hint: 'Escribe dónde ocurrió.', title: 'Sin acceso a la ubicación' },
     label: 'Ubicación',
-    located: { title: 'Posición GPS agregada' },
+    located: { title: 'Posición GPS añadida' },
     locating: { hint: 'No hace falta que esperes.', title: 'Buscando tu posición…' },
     no_fix: { hint: 'Escribe dónde ocurrió.', title: 'Sin señal de GPS' },
     placeholder: 'Edificio o zona',
@@ -109,7 +109,7 @@ export const incidents: Translation<typeof english> = {
     },
     note: 'Nota de resolución',
     notePlaceholder: '¿Qué se hizo?',
-    noteRequired: 'Agrega una nota para resolver este incidente.',
+    noteRequired: 'Añade una nota para resolver este incidente.',
   },
   upload: {
     failed: {

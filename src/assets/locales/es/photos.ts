@@ -3,8 +3,8 @@ import type { Translation } from '../types';
 
 export const photos: Translation<typeof english> = {
   field: {
-    add: 'Agregar una foto',
-    added: 'Foto agregada',
+    add: 'Añadir una foto',
+    added: 'Foto añadida',
     label: 'Fotos',
     limit: '{{photoCount}} de {{maxCount}}',
     optional: 'Opcional',
@@ -21,7 +21,7 @@ export const photos: Translation<typeof english> = {
     },
     permission_denied: {
       message: 'Permite que Gatelight use la cámara y luego toma la foto.',
-      title: 'La cámara no tiene permiso',
+      title: 'La cámara está desactivada',
     },
     storage_failed: {
       message: 'Puede que el teléfono no tenga espacio. Libera un poco y tómala de nuevo.',

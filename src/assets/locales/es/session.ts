@@ -13,11 +13,11 @@ export const session: Translation<typeof english> = {
       title: 'Esta cuenta está desactivada',
     },
     no_connection: {
-      message: 'Para entrar con contraseña necesitas wifi o datos móviles.',
+      message: 'Para iniciar sesión con contraseña necesitas wifi o datos móviles.',
       title: 'Sin conexión',
     },
     no_site: {
-      message: 'Podrás entrar cuando tu cuenta tenga un sitio y un rol de personal.',
+      message: 'Podrás iniciar sesión cuando tu cuenta tenga un sitio y un rol de personal.',
       title: 'Sin sitio asignado – contacta a tu administrador',
     },
     site_changed: {
@@ -78,7 +78,7 @@ export const session: Translation<typeof english> = {
     clockBehind: 'El reloj del teléfono va {{duration}} atrasado',
     clockHint: 'Gatelight lo corrige. Activa la hora automática en los ajustes del teléfono.',
     enterPassword: 'Escribir contraseña',
-    expiryHint: 'Renuévala ahora para que la app no se bloquee en el acceso.',
+    expiryHint: 'Renuévala para que la app no se bloquee.',
     expiryTitle: 'Tu sesión termina a las {{time}}',
     passwordHint: 'Tu trabajo está guardado en este teléfono y se enviará después.',
     passwordTitle: 'Escribe tu contraseña para seguir sincronizando',

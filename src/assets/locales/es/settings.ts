@@ -81,7 +81,7 @@ export const settings: Translation<typeof english> = {
         title: 'Algunos registros fallaron',
       },
       needs_password: {
-        description: 'Escríbela en la pantalla de inicio.',
+        description: 'Escríbela en Inicio.',
         title: 'Se necesita tu contraseña',
       },
       offline: { description: 'Tu trabajo está a salvo en este teléfono.', title: 'Sin conexión' },

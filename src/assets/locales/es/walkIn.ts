@@ -43,7 +43,7 @@ export const walkIn: Translation<typeof english> = {
     awaiting: 'Se consultó a la unidad {{unit}} hace {{elapsed}}',
     declined: 'La unidad {{unit}} respondió a las {{time}}',
     expired: 'La unidad {{unit}} no respondió en {{minutes}} minutos',
-    failed: 'No se pudo confirmar la solicitud. Revisa la conexión y vuelve a consultar.',
+    failed: 'No se pudo confirmar la solicitud. Revisa tu conexión y vuelve a consultar.',
     sending: 'Enviando la solicitud a la unidad {{unit}}',
     unreachable: 'Nadie de la unidad {{unit}} recibió la solicitud',
   },
