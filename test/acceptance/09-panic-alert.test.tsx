@@ -1,22 +1,16 @@
 import { createSiteFixture, waitUntil } from '../support';
-import { createPhone, pressButton, renderApp, signInAs } from '../support/phone';
+import { pressButton } from '../support/phone';
 import { holdPanic } from '../support/phone/panicActions';
+import { renderSyncedApp } from '../support/phone/visitActions';
 
 const PUSH_DEADLINE_MS = 10_000;
-
-async function openDashboard(user) {
-  const app = await renderApp(await createPhone());
-  await signInAs(app, user);
-  await app.findByText('Synced');
-  return app;
-}
 
 test("pushes a panic alert to the supervisor and shows the acknowledgement on the guard's phone", async () => {
   const fixture = await createSiteFixture();
   const guard = await fixture.addStaff('guard');
   const supervisor = await fixture.addStaff('supervisor');
-  const guardApp = await openDashboard(guard);
-  const supervisorApp = await openDashboard(supervisor);
+  const guardApp = await renderSyncedApp(guard);
+  const supervisorApp = await renderSyncedApp(supervisor);
   const receivedPushes = [];
   supervisorApp.phone.pushGateway.onMessage(({ payload }) => receivedPushes.push(payload));
   await supervisorApp.phone.receivePushesFor(supervisor);

@@ -1,7 +1,8 @@
 import { MINUTE_MS } from '@domain';
 
 import { waitUntil } from '../support';
-import { findDashboard, queryDashboard, runInBackground, startShift } from '../support/shift';
+import { findDashboard } from '../support/phone';
+import { queryDashboard, runInBackground, startShift } from '../support/shift';
 
 test('shows the biometric prompt before the Dashboard after 6 min in the background', async () => {
   const { app, phone } = await startShift();

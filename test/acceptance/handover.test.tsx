@@ -1,6 +1,14 @@
 import { waitUntil } from '../support';
-import { pressButton, restartApp, signInAs, typeText, waitForOutboxEmpty } from '../support/phone';
-import { admitPass, findDashboard, openHandover, startShift } from '../support/shift';
+import {
+  findDashboard,
+  pressButton,
+  restartApp,
+  signInAs,
+  typeText,
+  waitForOutboxEmpty,
+} from '../support/phone';
+import { admitPassHolder } from '../support/phone/visitActions';
+import { openHandover, startShift } from '../support/shift';
 
 const NOTE = 'The north barrier sticks. Lift it by hand.';
 
@@ -19,7 +27,7 @@ async function handOverPhone() {
 test("shows the guard's own movements and the site's open visits before sign-out", async () => {
   const { app, fixture, issuedPass } = await startShift();
   await fixture.addVisit(await fixture.addStaff('supervisor'), { visitorName: 'Tom Becker' });
-  await admitPass(app, issuedPass.qrText);
+  await admitPassHolder(app, issuedPass.qrText);
 
   await openHandover(app);
 

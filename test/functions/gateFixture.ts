@@ -6,8 +6,6 @@ import { formatPhotoKey } from '@domain';
 
 import { createSiteFixture, waitUntil } from '../support';
 
-export type GateFixture = Awaited<ReturnType<typeof createGateFixture>>;
-
 /** A site with a guard and a supervisor, and shorthands for that guard's requests. */
 export async function createGateFixture(options: Parameters<typeof createSiteFixture>[0] = {}) {
   const fixture = await createSiteFixture(options);

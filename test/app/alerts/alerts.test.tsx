@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@domain';
 
 import { createSiteFixture, waitUntil } from '../../support';
-import { createPhone, pressButton, renderApp, signInAs } from '../../support/phone';
+import { createPhone, pressButton } from '../../support/phone';
 import { addPanicAlert } from '../../support/phone/panicActions';
+import { renderSyncedApp } from '../../support/phone/visitActions';
 
 const BANNER_NAME = /^Panic: Daniel Ortega/;
 
@@ -15,15 +16,8 @@ beforeEach(async () => {
   [guard, supervisor] = await Promise.all([fixture.addStaff(), fixture.addStaff('supervisor')]);
 });
 
-async function openDashboard(user) {
-  const app = await renderApp(phone);
-  await signInAs(app, user);
-  await app.findByText('Synced');
-  return app;
-}
-
 async function openAlerts(user) {
-  const app = await openDashboard(user);
+  const app = await renderSyncedApp(user, phone);
   await pressButton(app, /^Active alerts/);
   return app;
 }
@@ -78,7 +72,7 @@ describe('unanswered panic alert', () => {
 
   test('names nobody on the lock screen', async () => {
     await addPanicAlert(fixture, guard);
-    const app = await openDashboard(supervisor);
+    const app = await renderSyncedApp(supervisor, phone);
 
     await lockApp(app);
 
@@ -156,7 +150,7 @@ test('explains a pass conflict and resolves it', async () => {
 describe('opened push', () => {
   test('opens its supervisor alert only after the unlock', async () => {
     const alertId = await addPassConflict();
-    const app = await openDashboard(supervisor);
+    const app = await renderSyncedApp(supervisor, phone);
     await lockApp(app);
 
     const payload = { alertId, kind: 'supervisor_alert', visitorName: 'Laura Mendez' };
@@ -172,7 +166,7 @@ describe('opened push', () => {
 
   test('opens its incident', async () => {
     const incidentId = await addHighSeverityIncident();
-    const app = await openDashboard(supervisor);
+    const app = await renderSyncedApp(supervisor, phone);
 
     const payload = { incidentId, kind: 'high_severity_incident', title: 'Forced door' };
     phone.pushGateway.emitMessage({ payload, wasOpened: true });

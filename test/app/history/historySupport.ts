@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import type { AccessEvent } from '@domain';
@@ -10,7 +9,7 @@ import type { RenderedApp } from '../../support/phone';
 
 import { getReference } from '../../../functions/src/records';
 import { getAdminServices } from '../../support';
-import { pressButton, typeText } from '../../support/phone';
+import { pressButton, selectRadio, typeText } from '../../support/phone';
 import { openTab, renderSyncedApp } from '../../support/phone/visitActions';
 
 /** Stores one event for each element, a minute apart, with the first as the newest. */
@@ -54,7 +53,7 @@ export function searchHistory(app: RenderedApp, text: string) {
 
 export async function selectFilter(app: RenderedApp, chipName: string, optionName: string) {
   await pressButton(app, chipName);
-  fireEvent.press(await app.findByRole('radio', { name: optionName }));
+  await selectRadio(app, optionName);
 }
 
 /** Waits until the server has answered the current query in full. */

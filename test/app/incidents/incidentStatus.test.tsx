@@ -1,13 +1,12 @@
 import { act } from '@testing-library/react-native';
 
 import { createSiteFixture, waitUntil } from '../../support';
-import { pressButton, typeText } from '../../support/phone';
+import { pressButton, selectRadio, typeText } from '../../support/phone';
 import {
   addIncident,
   fillIncidentForm,
   openIncident,
   saveIncident,
-  selectRadio,
 } from '../../support/phone/incidentActions';
 import { openTab, renderSyncedApp } from '../../support/phone/visitActions';
 

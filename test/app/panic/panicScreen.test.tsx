@@ -1,8 +1,9 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { createSiteFixture, waitUntil } from '../../support';
-import { createPhone, pressButton, renderApp, restartApp, signInAs } from '../../support/phone';
+import { createPhone, pressButton, renderApp, restartApp } from '../../support/phone';
 import { holdPanic, sendPanicNow } from '../../support/phone/panicActions';
+import { renderSyncedApp } from '../../support/phone/visitActions';
 import { expireSession, startSignedInRuntime } from './startSignedInRuntime';
 
 const EMERGENCY_PHONE = '+52 55 5555 0100';
@@ -17,15 +18,8 @@ beforeEach(async () => {
   [guard, supervisor] = await Promise.all([fixture.addStaff(), fixture.addStaff('supervisor')]);
 });
 
-async function openDashboard() {
-  const app = await renderApp(phone);
-  await signInAs(app, guard);
-  await app.findByText('Synced');
-  return app;
-}
-
 test('sends nothing when the countdown is cancelled', async () => {
-  const app = await openDashboard();
+  const app = await renderSyncedApp(guard, phone);
   await holdPanic(app);
 
   await pressButton(app, 'Cancel');
@@ -36,7 +30,7 @@ test('sends nothing when the countdown is cancelled', async () => {
 });
 
 test('hides the screens under the Panic screen from screen readers', async () => {
-  const app = await openDashboard();
+  const app = await renderSyncedApp(guard, phone);
 
   await holdPanic(app);
 
@@ -44,7 +38,7 @@ test('hides the screens under the Panic screen from screen readers', async () =>
 });
 
 test('shows an offline alert as queued, then as sent after reconnection', async () => {
-  const app = await openDashboard();
+  const app = await renderSyncedApp(guard, phone);
   phone.goOffline();
   await sendPanicNow(app);
   await app.findByRole('heading', { name: 'Queued – retrying' });
@@ -61,7 +55,7 @@ test.each(['undelivered', 'throw'])(
   'says that no supervisor was reached when the push outcome is %s',
   async (mode) => {
     await fixture.failPushesTo(supervisor, mode);
-    const app = await openDashboard();
+    const app = await renderSyncedApp(guard, phone);
 
     await sendPanicNow(app);
 
@@ -70,7 +64,7 @@ test.each(['undelivered', 'throw'])(
 );
 
 test("calls the site's emergency number", async () => {
-  const app = await openDashboard();
+  const app = await renderSyncedApp(guard, phone);
   await sendPanicNow(app);
 
   await pressButton(app, 'Call emergency contact');
@@ -79,7 +73,7 @@ test("calls the site's emergency number", async () => {
 });
 
 test('leads back to an active alert after a restart', async () => {
-  const firstApp = await openDashboard();
+  const firstApp = await renderSyncedApp(guard, phone);
   await sendPanicNow(firstApp);
   await firstApp.findByText('The notification reached 1 supervisor.');
   phone.controls.appState.setVisibility('background');
@@ -94,7 +88,7 @@ test('leads back to an active alert after a restart', async () => {
 });
 
 test('forgets a resolved alert once the guard has seen it', async () => {
-  const app = await openDashboard();
+  const app = await renderSyncedApp(guard, phone);
   await sendPanicNow(app);
   const [alert] = await waitUntil(() => fixture.getRecords('panicAlerts'));
   await fixture.callAs(supervisor, 'resolvePanic', { alertId: alert.id });
@@ -107,7 +101,7 @@ test('forgets a resolved alert once the guard has seen it', async () => {
 });
 
 test('explains the hold after a short tap', async () => {
-  const app = await openDashboard();
+  const app = await renderSyncedApp(guard, phone);
 
   fireEvent.press(app.getByRole('button', { name: 'Panic' }));
 

@@ -12,7 +12,8 @@ import {
   typeText,
   waitForOutboxEmpty,
 } from '../../support/phone';
-import { admitPass, runInBackground, startShift } from '../../support/shift';
+import { admitPassHolder } from '../../support/phone/visitActions';
+import { runInBackground, startShift } from '../../support/shift';
 
 /**
  * Prepares an offline phone whose clock reads 11 h 59 min after the sign-in. The server's clock
@@ -62,7 +63,7 @@ describe('expiry', () => {
     const { app, guard, issuedPass, phone } = await startShift();
     phone.network.addRule({ action: { kind: 'hold' }, target: 'admitVisit' });
     phone.goOffline();
-    await admitPass(app, issuedPass.qrText);
+    await admitPassHolder(app, issuedPass.qrText);
 
     phone.controls.clock.advance(SESSION_DURATION_MS);
 
@@ -77,7 +78,7 @@ describe('expiry', () => {
   test('keeps the outbox after a sign-out by the SDK, and sends it after the password', async () => {
     const { app, fixture, guard, issuedPass, phone } = await startShift();
     phone.goOffline();
-    await admitPass(app, issuedPass.qrText);
+    await admitPassHolder(app, issuedPass.qrText);
 
     await signOut(phone.firebase.auth);
     phone.goOnline();
@@ -92,7 +93,7 @@ describe('expiry', () => {
   test("sends an entry from 11 h 59 min under its guard's name before the next sign-in", async () => {
     const { fixture, guard, issuedPass, phone, signedInAt } = await createEndingShift();
     const app = await renderApp(phone);
-    await admitPass(app, issuedPass.qrText);
+    await admitPassHolder(app, issuedPass.qrText);
     phone.controls.clock.advance(2 * MINUTE_MS);
     await app.findByText('Your session has ended');
 

@@ -1,21 +1,21 @@
 import { HOUR_MS, MINUTE_MS } from '@domain';
 
-import { pressButton, restartApp, typeText, waitForOutboxEmpty } from '../../support/phone';
 import {
-  admitPass,
   findDashboard,
-  openSettings,
+  pressButton,
   pressByRole,
-  queryDashboard,
-  runInBackground,
-  startShift,
-} from '../../support/shift';
+  restartApp,
+  typeText,
+  waitForOutboxEmpty,
+} from '../../support/phone';
+import { admitPassHolder } from '../../support/phone/visitActions';
+import { openSettings, queryDashboard, runInBackground, startShift } from '../../support/shift';
 
 describe('lock', () => {
   test('opens offline after a cold start, and syncs later with the keychain token', async () => {
     const { app, fixture, issuedPass, phone } = await startShift();
     phone.goOffline();
-    await admitPass(app, issuedPass.qrText);
+    await admitPassHolder(app, issuedPass.qrText);
 
     const restartedApp = await restartApp(app);
 

@@ -1,12 +1,13 @@
-import { pressButton, restartApp, signInAs } from '../../support/phone';
-import { admitPass, findDashboard, openSettings, startShift } from '../../support/shift';
+import { findDashboard, pressButton, restartApp, signInAs } from '../../support/phone';
+import { admitPassHolder } from '../../support/phone/visitActions';
+import { openSettings, startShift } from '../../support/shift';
 
 afterEach(() => jest.restoreAllMocks());
 
 test('overwrites nothing after a failed read, and opens on Retry', async () => {
   const { app, issuedPass, phone } = await startShift();
   phone.goOffline();
-  await admitPass(app, issuedPass.qrText);
+  await admitPassHolder(app, issuedPass.qrText);
   const removeFault = phone.controls.storage.addFault({ kind: 'fail', operation: 'read' });
   const restartedApp = await restartApp(app);
   await restartedApp.findByText("Gatelight couldn't open its saved data");
@@ -35,7 +36,7 @@ test.each(['state:session#0', 'preferences'])(
 test('keeps Panic and the outbox after a render error, and restarts the screens', async () => {
   const { app, issuedPass, phone } = await startShift();
   phone.goOffline();
-  await admitPass(app, issuedPass.qrText);
+  await admitPassHolder(app, issuedPass.qrText);
   // React logs every error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation(() => undefined);
   Object.defineProperty(phone.device, 'appVersion', {

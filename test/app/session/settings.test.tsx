@@ -1,13 +1,7 @@
 import { waitUntil } from '../../support';
-import { pressButton, typeText, waitForOutboxEmpty } from '../../support/phone';
-import {
-  admitPass,
-  openHandover,
-  openSettings,
-  pressByRole,
-  runInBackground,
-  startShift,
-} from '../../support/shift';
+import { pressButton, pressByRole, typeText, waitForOutboxEmpty } from '../../support/phone';
+import { admitPassHolder } from '../../support/phone/visitActions';
+import { openHandover, openSettings, runInBackground, startShift } from '../../support/shift';
 
 async function getStoredKeys({ controls }) {
   const stores = [controls.storage, controls.files, controls.keychain];
@@ -21,7 +15,7 @@ async function openFailedEntry() {
   const { app, issuedPass, phone } = shift;
   const action = { code: 'invalid-argument', kind: 'error' } as const;
   phone.network.addRule({ action, target: 'admitVisit', times: 1 });
-  await admitPass(app, issuedPass.qrText);
+  await admitPassHolder(app, issuedPass.qrText);
   await pressButton(app, '1 failed');
   await app.findByText('The server did not accept it.');
   return shift;
@@ -62,7 +56,7 @@ describe('sign-out', () => {
   test('deletes unsynced items after a confirmation', async () => {
     const { app, issuedPass, phone } = await startShift();
     phone.goOffline();
-    await admitPass(app, issuedPass.qrText);
+    await admitPassHolder(app, issuedPass.qrText);
     await openHandover(app);
 
     await pressButton(app, 'Sign out');

@@ -1,8 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
 import { createSiteFixture } from '../../support';
-import { createPhone, renderApp, signInAs, typeText } from '../../support/phone';
-import { findDashboard } from '../../support/shift';
+import { createPhone, findDashboard, renderApp, signInAs, typeText } from '../../support/phone';
 
 async function openSignIn() {
   const fixture = await createSiteFixture();

@@ -1,7 +1,11 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import { waitUntil } from '../../support';
-import { pressButton, restartApp, typeText, waitForOutboxEmpty } from '../../support/phone';
+import {
+  pressButton,
+  restartApp,
+  selectRadio,
+  typeText,
+  waitForOutboxEmpty,
+} from '../../support/phone';
 import { createGateFixture, expectBanner } from '../../support/phone/gateActions';
 import { admitPassHolder, renderSyncedApp } from '../../support/phone/visitActions';
 import {
@@ -166,7 +170,7 @@ describe('a request', () => {
     await askHostFor(app, VISITOR_NAME);
 
     await pressButton(app, 'Deny');
-    fireEvent.press(await app.findByRole('radio', { name: 'No ID' }));
+    await selectRadio(app, 'No ID');
     await pressButton(app, 'Deny entry');
 
     await waitUntil(async () => {

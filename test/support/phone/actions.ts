@@ -10,6 +10,18 @@ export async function pressButton(app: RenderedApp, name: RegExp | string) {
   fireEvent.press(await app.findByRole('button', { disabled: false, name }));
 }
 
+export async function pressByRole(app: RenderedApp, role: string, name: RegExp | string) {
+  fireEvent.press(await app.findByRole(role, { name }));
+}
+
+export function selectRadio(app: RenderedApp, name: string) {
+  return pressByRole(app, 'radio', name);
+}
+
+export function findDashboard(app: RenderedApp) {
+  return app.findByRole('button', { name: 'Scan' });
+}
+
 /** Waits for the field labelled `label`, and replaces its text. */
 export async function typeText(app: RenderedApp, label: RegExp | string, text: string) {
   fireEvent.changeText(await app.findByLabelText(label), text);

@@ -1,4 +1,3 @@
-import { fireEvent } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 
 import type { Incident } from '@domain';
@@ -7,7 +6,7 @@ import type { TestUser } from '../accounts';
 import type { SiteFixture } from '../createSiteFixture';
 import type { RenderedApp } from './renderApp';
 
-import { pressButton, typeText } from './actions';
+import { pressButton, selectRadio, typeText } from './actions';
 import { openTab } from './visitActions';
 
 export async function addIncident(
@@ -34,10 +33,6 @@ export async function addIncident(
   };
   await fixture.saveRecord('incidents', incident);
   return incident;
-}
-
-export async function selectRadio(app: RenderedApp, name: string) {
-  fireEvent.press(await app.findByRole('radio', { name }));
 }
 
 /** Starts on the Dashboard, opens the form and fills in its required fields. */

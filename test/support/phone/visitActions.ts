@@ -1,22 +1,28 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import type { Login } from '../../../dev/logins';
+import type { Phone } from './createPhone';
 import type { RenderedApp } from './renderApp';
 
-import { pressButton, scanCode, signInAs, waitForOutboxEmpty } from './actions';
+import {
+  findDashboard,
+  pressButton,
+  pressByRole,
+  scanCode,
+  signInAs,
+  waitForOutboxEmpty,
+} from './actions';
 import { createPhone } from './createPhone';
 import { renderApp } from './renderApp';
 
-/** Signs in on a new phone, and waits until the site has been downloaded. */
-export async function renderSyncedApp(login: Pick<Login, 'email' | 'password'>) {
-  const app = await renderApp(await createPhone());
+/** Signs in, by default on a new phone, and waits until the site has been downloaded. */
+export async function renderSyncedApp(login: Pick<Login, 'email' | 'password'>, phone?: Phone) {
+  const app = await renderApp(phone ?? (await createPhone()));
   await signInAs(app, login);
   await waitForOutboxEmpty(app);
   return app;
 }
 
 export async function openTab(app: RenderedApp, name: string) {
-  fireEvent.press(await app.findByRole('tab', { name }));
+  await pressByRole(app, 'tab', name);
 }
 
 /** Starts and ends on the Dashboard. */
@@ -24,7 +30,7 @@ export async function admitPassHolder(app: RenderedApp, qrText: string) {
   await pressButton(app, 'Scan');
   await scanCode(app, qrText);
   await pressButton(app, 'Admit');
-  await app.findByRole('button', { name: 'Scan' });
+  await findDashboard(app);
 }
 
 /** Starts on the Dashboard. */
@@ -38,5 +44,5 @@ export async function openExitScreen(app: RenderedApp, visitorName: string) {
 export async function logExit(app: RenderedApp, visitorName: string) {
   await openExitScreen(app, visitorName);
   await pressButton(app, 'Confirm exit');
-  await app.findByRole('button', { name: 'Scan' });
+  await findDashboard(app);
 }

@@ -1,10 +1,8 @@
-import { fireEvent } from '@testing-library/react-native';
-
 import type { SiteFixture } from '../createSiteFixture';
 import type { RenderedApp } from './renderApp';
 
 import { waitUntil } from '../waitUntil';
-import { pressButton, typeText } from './actions';
+import { pressButton, selectRadio, typeText } from './actions';
 
 /** Starts on the Dashboard. */
 export async function fillManualEntry(app: RenderedApp, visitorName: string, unitLabel = 'A-101') {
@@ -23,7 +21,7 @@ export async function askHostFor(app: RenderedApp, visitorName: string) {
 
 export async function overrideWithPreset(app: RenderedApp, preset = 'Delivery') {
   await pressButton(app, 'Override with note');
-  fireEvent.press(await app.findByRole('radio', { name: preset }));
+  await selectRadio(app, preset);
   await pressButton(app, 'Admit');
 }
 
