@@ -1,19 +1,21 @@
 import type {
   AccessEvent,
-  AdmissionProblem,
-  Approval,
   ApprovalRequest,
   Incident,
-  IncidentStatus,
   PanicAlert,
   Pass,
-  PassType,
-  ScanRejectionReason,
   SupervisorAlert,
   Visit,
   WatchlistEntry,
-  WatchlistKind,
 } from './entities';
+import type {
+  AdmissionProblem,
+  Approval,
+  IncidentStatus,
+  PassType,
+  ScanRejectionReason,
+  WatchlistKind,
+} from './enums';
 
 /** What the guard recorded at Admit. `id` becomes the visit id and deduplicates replays. */
 export interface VisitEntry {

@@ -1,6 +1,7 @@
-import type { Incident, IncidentStatus } from './entities';
+import type { Incident } from './entities';
+import type { IncidentStatus } from './enums';
 
-import { INCIDENT_STATUSES } from './entities';
+import { INCIDENT_STATUSES } from './enums';
 
 /** Returns null for `closed`, the last status. */
 export function getNextIncidentStatus(status: IncidentStatus): IncidentStatus | null {

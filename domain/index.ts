@@ -3,6 +3,7 @@ export * from './callables';
 export * from './codes';
 export * from './documents';
 export * from './entities';
+export * from './enums';
 export * from './incidents';
 export * from './limits';
 export * from './passes';

@@ -1,4 +1,5 @@
-import type { Pass, PassRejectionReason, Site } from './entities';
+import type { Pass, Site } from './entities';
+import type { PassRejectionReason } from './enums';
 
 /** Checks status, then the validity window (both ends inclusive), then the remaining uses. */
 export function getPassRejectionReason(pass: Pass, nowMs: number): PassRejectionReason | null {

@@ -1,6 +1,6 @@
-import type { Role } from './entities';
+import type { Role } from './enums';
 
-import { ROLES } from './entities';
+import { ROLES } from './enums';
 
 export function isRole(value: unknown): value is Role {
   return ROLES.some((role) => role === value);

@@ -4,7 +4,7 @@ export const OCCUPIED_UNIT_LABELS =
   'A-3 A-9 A-12 A-20 A-27 B-8 B-101 B-110 B-204 B-305 C-2 C-7 C-15 C-31 D-4 D-18'.split(' ');
 
 /** Has no resident and no phone, so its host cannot be reached. */
-export const VACANT_UNIT_LABEL = 'D-22';
+const VACANT_UNIT_LABEL = 'D-22';
 
 /** One resident account answers for every occupied unit. */
 export function createUnitInputs(residentUserId: string): UnitInput[] {

@@ -27,8 +27,6 @@ export interface TimeFormatter {
   formatAge(instantMs: number, nowMs: number): string;
   /** "8 Jan" for the calendar date "2027-01-08"; another year is named. */
   formatCalendarDate(isoDate: string, nowMs: number): string;
-  /** "8 Jan"; another year is named. */
-  formatDate(instantMs: number, nowMs: number): string;
   /** "Today, 14:32", "8 Jan, 07:00" */
   formatDateTime(instantMs: number, nowMs: number): string;
   /** "Today", "Yesterday", "Tomorrow", "8 Jan" */
@@ -148,7 +146,6 @@ export function createTimeFormatter(t: TFunction, timezone: string): TimeFormatt
         : t('time.ago', { duration: formatDuration(nowMs - instantMs) }),
     formatCalendarDate: (isoDate, nowMs) =>
       formatDate(DateTime.fromISO(isoDate, { zone: timezone }).toMillis(), nowMs),
-    formatDate,
     formatDateTime,
     formatDay,
     formatDayAtTime,

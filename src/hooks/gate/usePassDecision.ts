@@ -15,7 +15,7 @@ import { parseVehicleValues } from '@/components/organisms/gate';
 import { useRuntime, useStoreSelector } from '@/hooks/app';
 import { useWatchlistMatches } from '@/hooks/watchlist';
 import { selectSite } from '@/store';
-import { isScanRejection } from '@/sync/gate/scanResult';
+import { isScanRejection } from '@/sync/gate/validationResult';
 import { isPhotoRequired, MAX_NOTE_LENGTH } from '@domain';
 
 import type { PassFormValues } from './usePassForm';

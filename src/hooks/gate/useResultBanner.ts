@@ -5,7 +5,7 @@ import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useTranslation } from 'react-i18next';
 
 import type { ResultBanner } from '@/components';
-import type { ScanResult } from '@/sync/gate/scanResult';
+import type { ValidationResult } from '@/sync/gate/validationResult';
 import type { Pass, ScanRejectionReason } from '@domain';
 
 import { useNowMs, useTimeFormatter } from '@/hooks/app';
@@ -21,7 +21,7 @@ const REJECTION_TIMES = {
 } as const;
 
 export function useResultBanner(
-  result: ScanResult,
+  result: ValidationResult,
   code: string,
 ): ComponentProps<typeof ResultBanner> {
   const { t } = useTranslation(['gate', 'common']);

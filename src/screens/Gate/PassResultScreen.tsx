@@ -10,7 +10,7 @@ import { PassCard } from '@/components/organisms/gate';
 import { WatchlistWarning } from '@/components/organisms/watchlist';
 import { useNowMs, useTimeFormatter } from '@/hooks/app';
 import { usePassDecision, useResultBanner, useScan } from '@/hooks/gate';
-import { isAdmissible } from '@/sync/gate/scanResult';
+import { isAdmissible } from '@/sync/gate/validationResult';
 
 import { AdmissionFields } from './AdmissionFields';
 import { DecisionBar } from './DecisionBar';

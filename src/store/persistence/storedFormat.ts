@@ -6,7 +6,7 @@ import { INITIAL_STATE } from '../createStore';
 /** Values by storage key. */
 export type StoredValues = Record<string, unknown>;
 
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 /** `MIGRATIONS[n]` converts the value of one storage key from version n to version n + 1. */
 const MIGRATIONS: Record<number, (storageKey: string, value: unknown) => unknown> = {};

@@ -5,7 +5,7 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import type { Pass } from '@domain';
 
 /** Part of the stored format, like `getPassShardIndex`: changing either needs a migration. */
-export const PASS_SHARD_COUNT = 32;
+const PASS_SHARD_COUNT = 32;
 
 export type PassShard = Record<string, Pass>;
 

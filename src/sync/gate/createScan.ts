@@ -8,15 +8,15 @@ import type { AdmissionOutcome } from '../records/admitVisitor';
 import type { Services } from '../types';
 import type { Validations } from './getCurrentResult';
 import type { AdmissionDetails, DenialDetails } from './scanRecords';
-import type { AdmissibleResult, ScanResult } from './scanResult';
+import type { AdmissibleResult, ValidationResult } from './validationResult';
 
 import { admitVisitor } from '../records/admitVisitor';
 import { recordDenial } from '../records/recordDenial';
 import { getCurrentResult } from './getCurrentResult';
 import { createPassAdmission, createPassDenial } from './scanRecords';
-import { isAdmissible, isSameResult, isScanRejection } from './scanResult';
 import { startValidation } from './startValidation';
 import { getCanonicalCode } from './validateOnline';
+import { isAdmissible, isSameResult, isScanRejection } from './validationResult';
 
 const EXPIRY_CHECK_INTERVAL_MS = 1000;
 
@@ -25,7 +25,7 @@ export interface ScanState {
   denialState: 'failed' | 'none' | 'recorded' | 'saving';
   /** Leaves `open` with Admit or Deny, and returns to it when the action did not happen. */
   phase: 'closed' | 'open' | 'saving';
-  result: ScanResult;
+  result: ValidationResult;
 }
 
 /** One code, from its validation to its visit or its denied event. */

@@ -3,18 +3,18 @@ import type { Pass } from '@domain';
 
 import { applyConsumedMark, selectPass } from '@/store';
 
-import type { ScanResult } from './scanResult';
+import type { ValidationResult } from './validationResult';
 
-import { applyPassRules, isAdmissible } from './scanResult';
+import { applyPassRules, isAdmissible } from './validationResult';
 
 /** The validations of one code. Each result is absent until it has completed. */
 export interface Validations {
   /** True when the server has failed, is known to be unreachable, or has had its time. */
   canCacheDecide: boolean;
   isAnswerOutstanding: boolean;
-  offline?: ScanResult;
+  offline?: ValidationResult;
   /** Null when the request failed. */
-  online?: ScanResult | null;
+  online?: ValidationResult | null;
 }
 
 function getLatestPass(state: AppState, pass: Pass): Pass {
@@ -29,7 +29,7 @@ export function getCurrentResult(
   state: AppState,
   { canCacheDecide, offline, online }: Validations,
   nowMs: number,
-): ScanResult {
+): ValidationResult {
   const result = online ?? (canCacheDecide ? offline : undefined);
   if (!result) {
     return { pass: offline?.pass, status: 'checking' };

@@ -2,7 +2,7 @@ import type { Pass, VisitEntry } from '@domain';
 
 import type { Admission } from '../records/admitVisitor';
 import type { Denial } from '../records/recordDenial';
-import type { AdmissibleResult } from './scanResult';
+import type { AdmissibleResult } from './validationResult';
 
 export type AdmissionDetails = Pick<
   VisitEntry,

@@ -2,15 +2,15 @@ import { requireSessionUser, selectPass } from '@/store';
 import { parseQrPayload, parseShortCode } from '@domain';
 
 import type { Services } from '../types';
-import type { ScanResult } from './scanResult';
+import type { ValidationResult } from './validationResult';
 
-import { applyPassRules } from './scanResult';
+import { applyPassRules } from './validationResult';
 
 /** Takes constant time. The result has a pass only when the signature of `code` is genuine. */
 export async function validateOffline(
   { clock, device, store }: Services,
   code: string,
-): Promise<ScanResult> {
+): Promise<ValidationResult> {
   if (parseShortCode(code)) {
     return { cause: 'short_code', status: 'unverified' };
   }

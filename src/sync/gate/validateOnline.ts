@@ -3,7 +3,7 @@ import { cachePasses, cacheRecords } from '@/store';
 import { formatQrPayload, parseQrPayload, parseShortCode } from '@domain';
 
 import type { Services } from '../types';
-import type { ScanResult } from './scanResult';
+import type { ValidationResult } from './validationResult';
 
 /** The form of `text` that is sent to the server, or null when `text` is malformed. */
 export function getCanonicalCode(text: string): string | null {
@@ -16,7 +16,7 @@ export async function validateOnline(
   { server, store }: Services,
   canonicalCode: string,
   timeoutMs?: number,
-): Promise<ScanResult | null> {
+): Promise<ValidationResult | null> {
   try {
     const response = await server.call('validatePass', { code: canonicalCode }, timeoutMs);
     const { openVisit, pass, rejectionReason, serverNowMs } = response;

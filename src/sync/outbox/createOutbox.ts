@@ -41,7 +41,7 @@ export interface Outbox {
   withdraw(items: OutboxItem[]): Promise<void>;
 }
 
-export function isRecordItem({ kind }: OutboxItem): boolean {
+function isRecordItem({ kind }: OutboxItem): boolean {
   return kind !== 'panic' && kind !== 'photo';
 }
 

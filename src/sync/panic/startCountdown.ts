@@ -24,7 +24,7 @@ export interface Countdown {
   stop(): void;
 }
 
-function createAlert({ clock, store }: Services): PanicAlert {
+function createPanicAlert({ clock, store }: Services): PanicAlert {
   const { displayName, siteId, userId } = requireSessionUser(store.getState());
   return {
     createdAt: clock.getNowMs(),
@@ -45,7 +45,7 @@ function createAlertItem(alert: PanicAlert): OutboxItem {
 export function startCountdown(services: Services): Countdown {
   const { device, outbox, persistence, store } = services;
   const previousAlert = selectOwnAlert(store.getState());
-  const alert = createAlert(services);
+  const alert = createPanicAlert(services);
   const items = [createAlertItem(alert)];
   let countdownSeconds = COUNTDOWN_SECONDS;
   let isRunning = true;
