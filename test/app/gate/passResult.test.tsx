@@ -87,6 +87,21 @@ describe('banner', () => {
     await expectBanner(app, 'green', 'Valid pass');
   });
 
+  test("is not covered by the previous visitor's confirmation", async () => {
+    const [admitted, expired] = await Promise.all([
+      fixture.addPass({ type: 'permanent' }),
+      fixture.addExpiredPass(),
+    ]);
+    const app = await renderSyncedApp(guard);
+    await admitPassHolder(app, admitted.qrText);
+    await app.findByText('Laura Mendez admitted');
+
+    await scanFromDashboard(app, expired.qrText);
+    await expectBanner(app, 'red', 'Expired');
+
+    expect(app.queryByText('Laura Mendez admitted')).toBeNull();
+  });
+
   test("gives times in the site's timezone", async () => {
     const validFrom = Date.now() + 2 * HOUR_MS;
     const { qrText } = await fixture.addPass({
