@@ -47,8 +47,8 @@ export const scenarios: Scenarios = {
       await captureResult(context, 'long-name', passes.longName.qrText, validPass);
 
       await phone.scanCode(passes.permanent.qrText);
-      await page.getByLabel(t('gate:vehicle.plate'), { exact: true }).fill('K');
-      await page.getByLabel(t('gate:vehicle.companions'), { exact: true }).fill('21');
+      await page.getByLabel(t('common:visitLabels.plate'), { exact: true }).fill('K');
+      await page.getByLabel(t('common:visitLabels.companions'), { exact: true }).fill('21');
       await pressButton(context, t('gate:actions.admit'));
       await captureWithText(context, 'invalid-input', t('gate:vehicle.invalidPlate'));
       await pressButton(context, t('gate:actions.deny'));

@@ -16,7 +16,7 @@ export interface DraftAccess<Values> {
   save(values: Values, photoKeys?: string[]): void;
 }
 
-/** Form input that outlasts process death. Saving does not render the caller again. */
+/** Form input that persists across process death. Saving does not render the caller again. */
 export function useDraft<Values>(draftKey: string): DraftAccess<Values> {
   const runtime = useRuntime();
   const { store } = runtime;

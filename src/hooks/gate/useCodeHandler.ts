@@ -20,7 +20,7 @@ const EXIT_PROBLEM_KEYS = {
 interface CodeHandler {
   /** Takes every camera frame, and acts once for each burst. */
   handleFrame(code: string): void;
-  /** Resolves to a message when `code` leads nowhere, and otherwise to undefined. */
+  /** Resolves to a message when `code` opens no screen, and otherwise to undefined. */
   submitTypedCode(code: string): Promise<string | undefined>;
 }
 

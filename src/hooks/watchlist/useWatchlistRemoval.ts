@@ -11,13 +11,13 @@ import { removeWatchlistEntry } from '@/sync/watchlist/watchlistActions';
 export function useWatchlistRemoval(
   entry: WatchlistEntry,
   onRemoved: () => void,
-): { failure: ErrorClass | null; remove: () => Promise<void> } {
+): { failure: ErrorClass | null; removeEntry: () => Promise<void> } {
   const { t } = useTranslation('watchlist');
   const runtime = useRuntime();
   const showMessage = useFloatingMessage();
   const [failure, setFailure] = useState<ErrorClass | null>(null);
 
-  async function remove(): Promise<void> {
+  async function removeEntry(): Promise<void> {
     setFailure(null);
     const errorClass = await removeWatchlistEntry(runtime, entry.id);
     setFailure(errorClass);
@@ -27,5 +27,5 @@ export function useWatchlistRemoval(
     }
   }
 
-  return { failure, remove };
+  return { failure, removeEntry };
 }

@@ -18,7 +18,7 @@ interface RefusalDetailsProps extends Pick<ScanState, 'denialState' | 'result'> 
   typedCode?: string;
 }
 
-/** What a red result recorded, and the ways on that the footer has no room for. */
+/** The denial state of a red result, and the actions that do not fit in the footer. */
 export function RefusalDetails({
   denialState,
   onRetryDenial,

@@ -24,7 +24,7 @@ export function StatusFooter({
   statusChange: { blocker, changeStatus, failure, nextStatus },
 }: StatusFooterProps): ReactElement {
   const { t } = useTranslation(['incidents', 'common']);
-  // Closing is final, and its button appears under the thumb that has just pressed Resolve.
+  // Closing is final, and a repeated press on Resolve would hit its button.
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const statusText = t(`common:incidentStatuses.${currentStatus}`);
   const noteReason = nextStatus === 'resolved' ? noteProblem : undefined;

@@ -14,7 +14,7 @@ interface RemoveEntrySheetProps {
 
 export function RemoveEntrySheet({ entry, onClose }: RemoveEntrySheetProps): ReactElement {
   const { t } = useTranslation(['watchlist', 'common']);
-  const { failure, remove } = useWatchlistRemoval(entry, onClose);
+  const { failure, removeEntry } = useWatchlistRemoval(entry, onClose);
   return (
     <ConfirmSheet
       confirmLabel={t('common:actions.remove')}
@@ -22,7 +22,7 @@ export function RemoveEntrySheet({ entry, onClose }: RemoveEntrySheetProps): Rea
       isVisible
       message={t('remove.message', { value: entry.value })}
       onClose={onClose}
-      onConfirm={remove}
+      onConfirm={removeEntry}
       title={t('remove.title')}
     >
       {failure && <Notice message={t(`failures.${failure}`)} tone="danger" />}

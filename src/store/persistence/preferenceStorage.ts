@@ -5,7 +5,7 @@ import type { Preferences } from '../slices/preferences';
 import { DEFAULT_PREFERENCES } from '../slices/preferences';
 import { deserializeValue, serializeValue } from './storedFormat';
 
-// Not encrypted: preferences outlast the key, which a sign-out deletes.
+// Not encrypted: a sign-out deletes the key and keeps the preferences.
 const STORAGE_KEY = 'preferences';
 
 export async function readPreferences({ storage }: Pick<Device, 'storage'>): Promise<Preferences> {

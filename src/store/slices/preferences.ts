@@ -2,7 +2,7 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { createSlice } from '@reduxjs/toolkit';
 
-/** Settings of the phone. They hold no site data and outlast a sign-out. */
+/** Settings of the phone. They hold no site data and persist after a sign-out. */
 export interface Preferences {
   appearance: 'dark' | 'light' | 'system';
   isBiometricUnlockEnabled: boolean;

@@ -44,7 +44,7 @@ export function startSiteSync(services: Services, user: SessionUser): SiteSync {
   ].map(startSource);
   const sources = [...downloads, ...listeners];
 
-  async function refresh(): Promise<void> {
+  async function refreshDownloads(): Promise<void> {
     // The download cursor advances to the server time of this probe.
     await server.probe();
     if (!isStopped) {
@@ -62,7 +62,7 @@ export function startSiteSync(services: Services, user: SessionUser): SiteSync {
   }
 
   const timers = [
-    setInterval(() => void refresh(), REFRESH_INTERVAL_MS),
+    setInterval(() => void refreshDownloads(), REFRESH_INTERVAL_MS),
     setInterval(probeIfBehind, PROBE_INTERVAL_MS),
   ];
   void server.probe();

@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@domain';
+
 import { waitUntil } from '../../support';
 import { pressButton, pressByRole, typeText, waitForOutboxEmpty } from '../../support/phone';
 import { admitPassHolder } from '../../support/phone/visitActions';
@@ -64,6 +66,19 @@ describe('sign-out', () => {
     await app.findByText('Signed out');
 
     expect(await getStoredKeys(phone)).toEqual([]);
+  });
+
+  test('from the lock screen asks again before it deletes unsynced items', async () => {
+    const { app, issuedPass, phone } = await startShift();
+    phone.goOffline();
+    await admitPassHolder(app, issuedPass.qrText);
+    phone.controls.biometrics.outcome = 'cancelled';
+    runInBackground(app, 6 * MINUTE_MS);
+
+    await pressButton(app, 'Change guard');
+    await pressButton(app, 'Sign out');
+
+    expect(await app.findByText("1 item hasn't synced")).toBeOnTheScreen();
   });
 
   test('keeps the session and the typed note when storage fails', async () => {

@@ -34,19 +34,16 @@ export const alerts = {
     states: { acknowledged: 'Acknowledged', pending: 'Not sent yet', sent: 'Unanswered' },
   },
   review: {
-    entered: 'Entered',
     entryRecord: 'Entry record',
     entryRecordHint: 'The full details and any photo',
     gone: {
       hint: 'A supervisor has already resolved it.',
       title: 'This alert is no longer open',
     },
-    guard: 'Admitted by',
     inside: 'Still inside',
     moreProblems: '{{problem}} and {{extraCount}} more',
     needsConnection: 'Resolving an alert needs a connection.',
     note: "Guard's note",
-    plate: 'Plate',
     problems: {
       already_used: 'This pass allows one entry, and it had already been used.',
       approval_unproven: 'The entry was logged as approved, but no approval from the host exists.',

@@ -5,12 +5,10 @@ export const common = {
     cancel: 'Cancel',
     clearSearch: 'Clear search',
     close: 'Close',
-    discard: 'Discard',
     done: 'Done',
     openSettings: 'Open Settings',
     remove: 'Remove',
     retry: 'Retry',
-    save: 'Save',
   },
   admissionProblems: {
     already_used: 'Single-use pass used twice',
@@ -125,6 +123,14 @@ export const common = {
     until: 'Until {{end}}',
     yesterday: 'Yesterday',
     yesterdayAt: 'yesterday at {{time}}',
+  },
+  visitLabels: {
+    admittedBy: 'Admitted by',
+    approval: 'Approval',
+    companions: 'Companions',
+    entered: 'Entered',
+    plate: 'Plate',
+    watchlistNote: 'Watchlist note',
   },
   visitor: {
     companions_one: '{{count}} companion',

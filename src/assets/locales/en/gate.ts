@@ -104,10 +104,8 @@ export const gate = {
     refusedHint: 'Nothing was recorded. Retry, and if it happens again, sign in again.',
   },
   vehicle: {
-    companions: 'Companions',
     invalidCompanions: 'Use a number from 0 to {{max}}.',
     invalidPlate: 'Use 2 to 10 letters, digits or hyphens.',
-    plate: 'Plate',
     platePlaceholder: 'ABC-123',
     suggestedPlate: 'Use last plate {{plate}}',
   },

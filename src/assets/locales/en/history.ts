@@ -14,8 +14,6 @@ export const history = {
     yesterday: 'Yesterday',
   },
   detail: {
-    approval: 'Approval',
-    companions: 'Companions',
     failed: 'The server did not accept this record. Only this phone has it.',
     guard: 'Guard',
     missedExit: 'No exit was logged. The visit was closed when this visitor came in again.',
@@ -25,13 +23,11 @@ export const history = {
     pending: 'Saved on this phone. The server does not have it yet.',
     photo: 'Photo',
     photoAtEntry: 'Photo at entry',
-    plate: 'Plate',
     reason: 'Reason',
     syncedAt: 'Synced',
     time: 'Time',
     title: 'Access event',
     verifiedOffline: 'Verified offline',
-    watchlistNote: 'Watchlist note',
   },
   filters: {
     anyMovement: 'Any movement',

@@ -38,19 +38,16 @@ export const alerts: Translation<typeof english> = {
     states: { acknowledged: 'Atendida', pending: 'Aún sin enviar', sent: 'Sin respuesta' },
   },
   review: {
-    entered: 'Entrada',
     entryRecord: 'Registro de la entrada',
     entryRecordHint: 'Todos los datos y la foto, si hay',
     gone: {
       hint: 'Un supervisor ya la resolvió.',
       title: 'Esta alerta ya no está abierta',
     },
-    guard: 'Admitido por',
     inside: 'Sigue dentro',
     moreProblems: '{{problem}} y {{extraCount}} más',
     needsConnection: 'Para resolver una alerta necesitas conexión.',
     note: 'Nota del guardia',
-    plate: 'Placa',
     problems: {
       already_used: 'Este pase permite una sola entrada y ya se había usado.',
       approval_unproven: 'La entrada se registró como aprobada, pero el anfitrión no la aprobó.',

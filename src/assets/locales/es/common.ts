@@ -8,12 +8,10 @@ export const common: Translation<typeof english> = {
     cancel: 'Cancelar',
     clearSearch: 'Borrar búsqueda',
     close: 'Cerrar',
-    discard: 'Descartar',
     done: 'Listo',
     openSettings: 'Abrir ajustes',
     remove: 'Quitar',
     retry: 'Reintentar',
-    save: 'Guardar',
   },
   admissionProblems: {
     already_used: 'Pase de un solo uso usado dos veces',
@@ -128,6 +126,14 @@ export const common: Translation<typeof english> = {
     until: 'Hasta: {{end}}',
     yesterday: 'Ayer',
     yesterdayAt: 'ayer a las {{time}}',
+  },
+  visitLabels: {
+    admittedBy: 'Admitido por',
+    approval: 'Autorización',
+    companions: 'Acompañantes',
+    entered: 'Entrada',
+    plate: 'Placa',
+    watchlistNote: 'Nota de la lista de vigilancia',
   },
   visitor: {
     companions_one: '{{count}} acompañante',

@@ -108,10 +108,8 @@ export const gate: Translation<typeof english> = {
     refusedHint: 'No se registró nada. Reintenta y, si se repite, vuelve a iniciar sesión.',
   },
   vehicle: {
-    companions: 'Acompañantes',
     invalidCompanions: 'Usa un número de 0 a {{max}}.',
     invalidPlate: 'Usa de 2 a 10 letras, dígitos o guiones.',
-    plate: 'Placa',
     platePlaceholder: 'ABC-123',
     suggestedPlate: 'Usar la última placa {{plate}}',
   },

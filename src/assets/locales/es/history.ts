@@ -17,8 +17,6 @@ export const history: Translation<typeof english> = {
     yesterday: 'Ayer',
   },
   detail: {
-    approval: 'Autorización',
-    companions: 'Acompañantes',
     failed: 'El servidor no aceptó este registro. Solo está en este teléfono.',
     guard: 'Guardia',
     missedExit: 'No se registró la salida. La visita se cerró cuando el visitante volvió a entrar.',
@@ -28,13 +26,11 @@ export const history: Translation<typeof english> = {
     pending: 'Guardado en este teléfono. El servidor aún no lo tiene.',
     photo: 'Foto',
     photoAtEntry: 'Foto de la entrada',
-    plate: 'Placa',
     reason: 'Motivo',
     syncedAt: 'Sincronizado',
     time: 'Hora',
     title: 'Evento de acceso',
     verifiedOffline: 'Verificado sin conexión',
-    watchlistNote: 'Nota de la lista de vigilancia',
   },
   filters: {
     anyMovement: 'Cualquier movimiento',
@@ -45,7 +41,7 @@ export const history: Translation<typeof english> = {
     passType: 'Tipo de pase',
   },
   list: {
-    emptyHint: 'Las entradas, salidas y rechazos aparecen aquí al registrarse.',
+    emptyHint: 'Las entradas, salidas y denegaciones aparecen aquí al registrarse.',
     end: 'No hay eventos anteriores',
     failedHint: 'Revisa tu conexión e inténtalo de nuevo.',
     failedPartial: 'Esta lista puede estar incompleta.',

@@ -47,10 +47,13 @@ export function SupervisorAlertDetails({
           {isVisitorInside && <Pill icon={LogIn} label={t('review.inside')} tone="warning" />}
         </View>
         <Divider />
-        <DetailRow label={t('review.entered')} value={entryTimeText} />
-        <DetailRow label={t('review.guard')} value={alert.guardName} />
+        <DetailRow label={t('common:visitLabels.entered')} value={entryTimeText} />
+        <DetailRow label={t('common:visitLabels.admittedBy')} value={alert.guardName} />
         {alert.plate ? (
-          <DetailRow label={t('review.plate')} value={<PlateTag plate={alert.plate} />} />
+          <DetailRow
+            label={t('common:visitLabels.plate')}
+            value={<PlateTag plate={alert.plate} />}
+          />
         ) : null}
         {alert.note ? (
           <DetailRow label={t('review.note')} layout="stacked" value={alert.note} />

@@ -26,7 +26,7 @@ interface DenyValues {
   reason?: GuardDenialReason;
 }
 
-/** Takes a preset reason, a typed reason, or both. The input outlasts closing the sheet. */
+/** Takes a preset reason, a typed reason, or both. Closing the sheet keeps the input. */
 export function DenySheet({ isVisible, onClose, onDeny }: DenySheetProps): ReactElement {
   const { t } = useTranslation(['gate', 'common']);
   const { control, formState, handleSubmit, setError } = useForm<DenyValues>({

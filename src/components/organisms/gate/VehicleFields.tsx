@@ -29,7 +29,7 @@ export function VehicleFields<Values extends VehicleValues>({
   control,
   suggestedPlate,
 }: VehicleFieldsProps<Values>): ReactElement {
-  const { t } = useTranslation('gate');
+  const { t } = useTranslation(['gate', 'common']);
   const { fontScale } = useWindowDimensions();
   // `Control` is invariant in its values, and only the two vehicle fields are accessed.
   const vehicleControl = control as unknown as Control<VehicleValues>;
@@ -57,7 +57,7 @@ export function VehicleFields<Values extends VehicleValues>({
           error={plate.fieldState.error?.message}
           icon={CarFront}
           isOptional
-          label={t('vehicle.plate')}
+          label={t('common:visitLabels.plate')}
           onBlur={plate.field.onBlur}
           onChangeText={plate.field.onChange}
           placeholder={t('vehicle.platePlaceholder')}
@@ -68,7 +68,7 @@ export function VehicleFields<Values extends VehicleValues>({
         />
         <Stepper
           error={companions.fieldState.error?.message}
-          label={t('vehicle.companions')}
+          label={t('common:visitLabels.companions')}
           max={MAX_COMPANIONS}
           onChangeText={companions.field.onChange}
           style={[styles.field, { flexBasis: COMPANIONS_WIDTH * fontScale }]}

@@ -24,10 +24,17 @@ export function EventFacts({ event, formatDateTime }: EventFactsProps): ReactEle
         <DetailRow label={t('detail.reason')} value={t(`common:denialReasons.${reason}`)} />
       )}
       <DetailRow label={t('detail.guard')} value={guardName} />
-      {plate ? <DetailRow label={t('detail.plate')} value={<PlateTag plate={plate} />} /> : null}
-      {companions !== undefined && <DetailRow label={t('detail.companions')} value={companions} />}
+      {plate ? (
+        <DetailRow label={t('common:visitLabels.plate')} value={<PlateTag plate={plate} />} />
+      ) : null}
+      {companions !== undefined && (
+        <DetailRow label={t('common:visitLabels.companions')} value={companions} />
+      )}
       {approval && (
-        <DetailRow label={t('detail.approval')} value={t(`common:approvals.${approval}`)} />
+        <DetailRow
+          label={t('common:visitLabels.approval')}
+          value={t(`common:approvals.${approval}`)}
+        />
       )}
       {passType && (
         <DetailRow label={t('detail.passType')} value={t(`common:passTypes.${passType}`)} />
@@ -40,10 +47,10 @@ export function EventFacts({ event, formatDateTime }: EventFactsProps): ReactEle
 }
 
 export function EventNotes({ event }: { event: AccessEvent }): ReactElement | null {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const notes = [
     { label: t(`detail.notes.${event.movement}`), text: event.note },
-    { label: t('detail.watchlistNote'), text: event.watchlistNote },
+    { label: t('common:visitLabels.watchlistNote'), text: event.watchlistNote },
   ].filter(({ text }) => text);
 
   if (notes.length === 0) {

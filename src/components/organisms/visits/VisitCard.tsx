@@ -48,23 +48,30 @@ export function VisitCard({
         </View>
       )}
       <Divider />
-      <DetailRow label={t('exit.entered')} value={entryTimeText} />
+      <DetailRow label={t('common:visitLabels.entered')} value={entryTimeText} />
       <DetailRow label={t('exit.timeInside')} value={durationText} />
       <DetailRow
-        label={t('exit.plate')}
+        label={t('common:visitLabels.plate')}
         value={plate ? <PlateTag plate={plate} /> : t('common:visitor.onFoot')}
       />
-      <DetailRow label={t('exit.companions')} value={visit.companions} />
+      <DetailRow label={t('common:visitLabels.companions')} value={visit.companions} />
       {passType && <DetailRow label={t('exit.pass')} value={t(`common:passTypes.${passType}`)} />}
       {approval !== 'pass' && (
-        <DetailRow label={t('exit.approval')} value={t(`common:approvals.${approval}`)} />
+        <DetailRow
+          label={t('common:visitLabels.approval')}
+          value={t(`common:approvals.${approval}`)}
+        />
       )}
-      <DetailRow label={t('exit.entryGuard')} value={visit.entryGuardName} />
+      <DetailRow label={t('common:visitLabels.admittedBy')} value={visit.entryGuardName} />
       {overrideNote ? (
         <DetailRow label={t('exit.overrideNote')} layout="stacked" value={overrideNote} />
       ) : null}
       {watchlistNote ? (
-        <DetailRow label={t('exit.watchlistNote')} layout="stacked" value={watchlistNote} />
+        <DetailRow
+          label={t('common:visitLabels.watchlistNote')}
+          layout="stacked"
+          value={watchlistNote}
+        />
       ) : null}
     </Card>
   );

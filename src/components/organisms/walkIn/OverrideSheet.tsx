@@ -22,7 +22,7 @@ interface OverrideValues {
   preset?: (typeof PRESETS)[number];
 }
 
-/** Takes a preset, a typed note, or both. The input outlasts closing the sheet. */
+/** Takes a preset, a typed note, or both. Closing the sheet keeps the input. */
 export function OverrideSheet({
   isDeclined = false,
   isVisible,
