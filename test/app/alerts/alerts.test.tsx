@@ -60,7 +60,7 @@ async function addHighSeverityIncident() {
 
 describe('unanswered panic alert', () => {
   test("shows a banner and vibrates on another guard's phone until it is answered", async () => {
-    const app = await openDashboard(await fixture.addStaff('guard', 'Amara Okafor'));
+    const app = await renderSyncedApp(await fixture.addStaff('guard', 'Amara Okafor'), phone);
 
     const alert = await addPanicAlert(fixture, guard);
     await app.findByRole('button', { name: BANNER_NAME });
@@ -82,7 +82,7 @@ describe('unanswered panic alert', () => {
 
   test('is read-only for a guard', async () => {
     await addPanicAlert(fixture, guard);
-    const app = await openDashboard(await fixture.addStaff('guard', 'Amara Okafor'));
+    const app = await renderSyncedApp(await fixture.addStaff('guard', 'Amara Okafor'), phone);
 
     await pressButton(app, BANNER_NAME);
 
