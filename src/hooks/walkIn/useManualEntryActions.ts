@@ -19,7 +19,7 @@ interface ManualEntryActions {
 
 /** Both actions require a form that has passed validation. */
 export function useManualEntryActions(
-  { releaseDraft, visitor: enteredVisitor }: ManualEntryForm,
+  { releaseDraft, restoreDraft, visitor: enteredVisitor }: ManualEntryForm,
   { watchlistMatches }: AdmissionChecks,
 ): ManualEntryActions {
   const runtime = useRuntime();
@@ -32,9 +32,18 @@ export function useManualEntryActions(
 
   return {
     async admitByOverride(overrideNote) {
-      await admitWithoutCode(runtime, visitor, { approval: 'override', id: visitId, overrideNote });
+      // Released first, so that one write replaces the draft with the outbox item.
       releaseDraft();
-      void runtime.persistence.flushAll();
+      try {
+        await admitWithoutCode(runtime, visitor, {
+          approval: 'override',
+          id: visitId,
+          overrideNote,
+        });
+      } catch (error) {
+        restoreDraft();
+        throw error;
+      }
       confirmAdmission(visitor.visitorName);
     },
     startRequest() {

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { shallowEqual } from 'react-redux';
 
+import type { DraftAccess } from '@/hooks/app';
 import type { WalkInVisitor } from '@/store/selectors/walkIns';
 
 import { useDraft, useStoreSelector } from '@/hooks/app';
@@ -21,7 +22,13 @@ export interface ManualEntryForm {
   isBlank: boolean;
   /** Removes the draft once a walk-in or the outbox owns its content. */
   releaseDraft(): void;
+  /** Undoes `releaseDraft`. */
+  restoreDraft(): void;
   visitor: WalkInVisitor;
+}
+
+function saveValues(draft: DraftAccess<ManualEntryValues>, values: ManualEntryValues): void {
+  draft.save(values, values.photoKey ? [values.photoKey] : []);
 }
 
 /** The Manual Entry form, restored from its draft and saved on every change. */
@@ -41,7 +48,7 @@ export function useManualEntryForm(): ManualEntryForm {
     if (isBlank || isReleasedRef.current) {
       draft.remove();
     } else {
-      draft.save(values, values.photoKey ? [values.photoKey] : []);
+      saveValues(draft, values);
     }
   }, [draft, isBlank, values]);
 
@@ -58,5 +65,10 @@ export function useManualEntryForm(): ManualEntryForm {
     draft.remove();
   }
 
-  return { clearForm, form, isBlank, releaseDraft, visitor };
+  function restoreDraft(): void {
+    isReleasedRef.current = false;
+    saveValues(draft, form.getValues());
+  }
+
+  return { clearForm, form, isBlank, releaseDraft, restoreDraft, visitor };
 }

@@ -66,6 +66,20 @@ describe('the form', () => {
     ]);
   });
 
+  test('is blank after process death that follows the write of an override', async () => {
+    const { storage } = app.phone.controls;
+    await fillManualEntry(app, VISITOR_NAME);
+    storage.operations.length = 0;
+    storage.addFault({ keyPattern: /outbox/, kind: 'hold_result', operation: 'write', times: 1 });
+    await overrideWithPreset(app);
+    await waitUntil(() => storage.operations.some(({ keys }) => keys.includes('state:outbox')));
+
+    app = await restartApp(app);
+    await pressButton(app, 'Manual Entry');
+
+    expect(await app.findByLabelText('Visitor name')).toHaveDisplayValue('');
+  });
+
   test('empties the fields and deletes the photo on Clear', async () => {
     await fillManualEntry(app, VISITOR_NAME);
     await pressButton(app, 'Add a photo');
