@@ -1,6 +1,8 @@
+import { disableNetwork } from 'firebase/firestore';
+
 import { fetchPage, reconnectListeners } from '@/data/services/queries';
 import { defineChangesQuery } from '@/data/services/queryDefinitions';
-import { selectSessionUser } from '@/store';
+import { selectSessionUser, selectSyncState } from '@/store';
 import { HOUR_MS } from '@domain';
 
 import { updateUser } from '../../admin/operations/updateUser';
@@ -22,6 +24,13 @@ test('a page request survives a reconnection', async () => {
   await reconnectListeners(phone.firebase);
 
   expect((await page).records).toHaveLength(1);
+});
+
+test('listeners recover from a stream that stops while requests succeed', async () => {
+  await disableNetwork(phone.firebase.firestore);
+  await waitUntil(() => selectSyncState(runtime.store.getState()) === 'syncing');
+
+  await waitUntil(() => expect(selectSyncState(runtime.store.getState())).toBe('synced'));
 });
 
 test('an incident stays cached while it moves to the closed query', async () => {

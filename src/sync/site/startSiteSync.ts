@@ -27,6 +27,7 @@ export interface SiteSync {
 export function startSiteSync(services: Services, user: SessionUser): SiteSync {
   const { firebase, server, store } = services;
   let isStopped = false;
+  let stalledCheckCount = 0;
 
   function startSource(source: SyncSource): SupervisedSource {
     return superviseSource(source, () => {
@@ -54,28 +55,37 @@ export function startSiteSync(services: Services, user: SessionUser): SiteSync {
     }
   }
 
-  function probeIfBehind(): void {
+  function reconnect(): void {
+    void reconnectListeners(firebase).catch(() => undefined);
+    // Restarting the first download would discard its pages.
+    const isFirstDownload = store.getState().passes.download === null;
+    sources
+      .filter((source) => source.hasFailed() || (downloads.includes(source) && !isFirstDownload))
+      .forEach(({ restart }) => restart());
+  }
+
+  async function checkConnection(): Promise<void> {
     const { isCaughtUp, isServerReachable } = store.getState().status;
-    if (!isCaughtUp || !isServerReachable) {
-      void server.probe();
+    const hasServerAnswered =
+      (!isCaughtUp || !isServerReachable) && (await server.probe()) === null;
+    // The stream can stall while requests succeed. A server that was unreachable reconnects anyway.
+    const isStreamStalled =
+      hasServerAnswered && isServerReachable && listeners.some(({ isCurrent }) => !isCurrent());
+    stalledCheckCount = isStreamStalled ? stalledCheckCount + 1 : 0;
+    // The 1st, 2nd, 4th … check reconnects, so that a slow first snapshot can still complete.
+    if (!isStopped && Number.isInteger(Math.log2(stalledCheckCount))) {
+      reconnect();
     }
   }
 
   const timers = [
     setInterval(() => void refreshDownloads(), REFRESH_INTERVAL_MS),
-    setInterval(probeIfBehind, PROBE_INTERVAL_MS),
+    setInterval(() => void checkConnection(), PROBE_INTERVAL_MS),
   ];
   void server.probe();
 
   return {
-    reconnect() {
-      void reconnectListeners(firebase).catch(() => undefined);
-      // Restarting the first download would discard its pages.
-      const isFirstDownload = store.getState().passes.download === null;
-      sources
-        .filter((source) => source.hasFailed() || (downloads.includes(source) && !isFirstDownload))
-        .forEach(({ restart }) => restart());
-    },
+    reconnect,
     stop() {
       isStopped = true;
       timers.forEach((timer) => clearInterval(timer));
