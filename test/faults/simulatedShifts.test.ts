@@ -16,7 +16,7 @@ import { shiftSteps, STEP_COUNT } from './shift/steps';
 
 const FIRST_SEED = Number(process.env.SHIFT_SEED ?? 1);
 const SHIFT_COUNT = Number(process.env.SHIFT_COUNT ?? 2);
-const BATCH_SIZE = 5;
+const BATCH_SIZE = 2;
 const SHIFT_TIMEOUT_MS = 300_000;
 const SINGLE_USE_PASS_COUNT = 6;
 const PERMANENT_PASS_COUNT = 4;
@@ -53,7 +53,8 @@ function checkShift(seed: number) {
   return fc.assert(fc.asyncProperty(shiftSteps, runShift), { ...options, seed });
 }
 
-// A shift mostly waits for timeouts and retry delays, so several run at once.
+// Two shifts at once overlap their waits. More would slow each write, for which the emulator
+// evaluates every open listener.
 const seeds = Array.from({ length: SHIFT_COUNT }, (_, index) => FIRST_SEED + index);
 const seedBatches = Array.from({ length: Math.ceil(SHIFT_COUNT / BATCH_SIZE) }, (_, index) => ({
   batch: seeds.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
