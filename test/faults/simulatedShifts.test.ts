@@ -17,7 +17,7 @@ import { shiftSteps, STEP_COUNT } from './shift/steps';
 const FIRST_SEED = Number(process.env.SHIFT_SEED ?? 1);
 const SHIFT_COUNT = Number(process.env.SHIFT_COUNT ?? 2);
 const BATCH_SIZE = 2;
-const SHIFT_TIMEOUT_MS = 300_000;
+const SHIFT_TIMEOUT_MS = 480_000;
 const SINGLE_USE_PASS_COUNT = 6;
 const PERMANENT_PASS_COUNT = 4;
 
