@@ -99,7 +99,12 @@ export function createServerConnection(
       }
       // An expired session and a captive portal also answer `permission-denied` or `not-found`.
       const isAmbiguous = errorClass === 'refused' && getErrorCode(error) !== 'invalid-argument';
-      return isAmbiguous ? ((await probe()) ?? 'refused') : errorClass;
+      if (!isAmbiguous) {
+        return errorClass;
+      }
+      // A probe that began before the error says nothing about it.
+      await activeProbe;
+      return (await probe()) ?? 'refused';
     },
     probe,
   };

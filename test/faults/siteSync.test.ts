@@ -1,8 +1,11 @@
 import { disableNetwork } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
 
 import { fetchPage, reconnectListeners } from '@/data/services/queries';
 import { defineChangesQuery } from '@/data/services/queryDefinitions';
 import { selectSessionUser, selectSyncState } from '@/store';
+import { recordDenial } from '@/sync/records/recordDenial';
+import { signIn } from '@/sync/session/signIn';
 import { HOUR_MS } from '@domain';
 
 import { updateUser } from '../../admin/operations/updateUser';
@@ -59,6 +62,33 @@ test('a response that is handled after a suspension does not set the clock back'
   const { serverNowMs } = await response;
 
   expect(runtime.clock.getNowMs() - serverNowMs).toBeGreaterThan(HOUR_MS / 2);
+});
+
+test('a refusal that arrives after a renewal does not fail the record', async () => {
+  const releaseRequest = phone.network.addRule({
+    action: { kind: 'hold_response' },
+    target: 'batchGet',
+    times: 1,
+  });
+  phone.network.addRule({
+    action: { code: 'permission-denied', kind: 'error' },
+    bodyIncludes: 'accessEvents',
+    target: 'commit',
+    times: 1,
+  });
+  const readCount = phone.network.getRequests('batchGet').length;
+  await recordDenial(runtime, {
+    id: randomUUID(),
+    reason: 'expired',
+    unitLabel: '',
+    visitorName: '',
+  });
+  await waitUntil(() => phone.network.getRequests('batchGet').length > readCount);
+
+  await signIn(runtime, guard.email, guard.password);
+  releaseRequest();
+
+  expect(await waitUntil(() => fixture.getRecords('accessEvents'))).toHaveLength(1);
 });
 
 test('a role change reaches the session without a sign-in', async () => {

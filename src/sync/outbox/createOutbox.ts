@@ -67,6 +67,7 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
   }
 
   async function attemptItem(item: OutboxItem): Promise<OutboxError | null> {
+    const authUser = firebase.auth.currentUser;
     try {
       const cacheResult = await sendOutboxItem(services, item);
       // A sign-out or a duplicate attempt may have removed the item in the meantime.
@@ -80,7 +81,12 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
         // A panic alert never fails: it is retried whatever the error.
         return 'transient';
       }
-      return error instanceof PhotoMissingError ? 'photo_missing' : server.diagnoseError(error);
+      if (error instanceof PhotoMissingError) {
+        return 'photo_missing';
+      }
+      const errorClass = await server.diagnoseError(error);
+      // After a renewal, the refusal may concern only the previous session's token.
+      return firebase.auth.currentUser === authUser ? errorClass : 'transient';
     }
   }
 
