@@ -91,6 +91,25 @@ test('a refusal that arrives after a renewal does not fail the record', async ()
   expect(await waitUntil(() => fixture.getRecords('accessEvents'))).toHaveLength(1);
 });
 
+test('a record whose response was lost syncs at its replay', async () => {
+  phone.network.addRule({
+    action: { kind: 'drop_response' },
+    bodyIncludes: 'accessEvents',
+    target: 'commit',
+    times: 1,
+  });
+
+  await recordDenial(runtime, {
+    id: randomUUID(),
+    reason: 'expired',
+    unitLabel: '',
+    visitorName: '',
+  });
+
+  await waitUntil(() => expect(runtime.store.getState().outbox.items).toEqual([]));
+  expect(await fixture.getRecords('accessEvents')).toHaveLength(1);
+});
+
 test('a role change reaches the session without a sign-in', async () => {
   await updateUser(getAdminServices(), guard.id, { role: 'supervisor' });
 
