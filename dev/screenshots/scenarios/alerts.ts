@@ -14,7 +14,7 @@ export const scenarios: Scenarios = {
       await openAlerts(context);
       await capture('current');
       await phone.setOffline(true);
-      await page.getByText(t('alerts:outdated.offline.title')).waitFor();
+      await page.getByRole('heading', { name: t('alerts:outdated.offline.title') }).waitFor();
       await capture('offline');
     },
     seedOptions: { isEmpty: true },

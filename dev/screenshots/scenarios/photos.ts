@@ -8,6 +8,12 @@ async function waitForButton({ page }: ScenarioContext, name: string): Promise<v
   await page.getByRole('button', { name }).first().waitFor();
 }
 
+// A short screen has no recent activity on the Dashboard.
+async function openEvent(context: ScenarioContext, visitorName: string): Promise<void> {
+  await context.page.getByRole('tab', { name: context.t('tabs.history') }).click();
+  await pressButton(context, visitorName);
+}
+
 export const scenarios: Scenarios = {
   entry: {
     async run(context) {
@@ -35,15 +41,16 @@ export const scenarios: Scenarios = {
         target: 'photoUpload',
       });
       await pressButton(context, t('gate:actions.admit'));
-      await pressButton(context, visitorName);
+      await openEvent(context, visitorName);
       await waitForButton(context, t('photos:view'));
       await capture('detail');
       await pressButton(context, t('actions.back'));
       releaseUpload();
+      await page.getByRole('tab', { name: t('tabs.dashboard') }).click();
       await waitForButton(context, t('dashboard:sync.synced'));
 
       phone.network.addRule({ action: { kind: 'status', status: 503 }, target: 'photoDownload' });
-      await pressButton(context, visitorName);
+      await openEvent(context, visitorName);
       await waitForButton(context, t('photos:states.failed.title'));
       await capture('failed');
       await phone.setOffline(true);
