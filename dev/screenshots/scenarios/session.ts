@@ -20,7 +20,7 @@ async function admitPass(context: ScenarioContext, qrText: string): Promise<void
   await pressButton(context, t('dashboard:actions.scan'));
   await phone.scanCode(qrText);
   await pressButton(context, t('gate:actions.admit'));
-  await waitForText(context, t('dashboard:actions.scanHint'));
+  await waitForText(context, t('dashboard:actions.manualEntry'));
 }
 
 function openTab({ page }: ScenarioContext, name: string): Promise<void> {
