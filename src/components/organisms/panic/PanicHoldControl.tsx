@@ -54,6 +54,7 @@ export function PanicHoldControl({ onHold, onTap, variant }: PanicHoldControlPro
         <Icon icon={Siren} size={iconSize} tone="onFill" />
         <AppText
           maxFontSizeMultiplier={maxFontScale}
+          style={styles.title}
           tone="onFill"
           variant={textVariant}
           weight="bold"
@@ -100,4 +101,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     overflow: 'hidden',
   },
   target: { justifyContent: 'center', minHeight: sizes.touchTarget },
+  title: { flexShrink: 0 },
 }));
