@@ -29,7 +29,7 @@ function StartedApp(): ReactElement {
 
 export function App(dependencies: AppDependencies): ReactElement {
   const { device, firebase } = dependencies;
-  const { retry, startup } = useRuntimeStartup(dependencies);
+  const { retryStartup, startup } = useRuntimeStartup(dependencies);
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {startup.state === 'ready' ? (
@@ -44,7 +44,7 @@ export function App(dependencies: AppDependencies): ReactElement {
             device={device}
             firebase={firebase}
             hasFailed={startup.state === 'failed'}
-            onRetry={retry}
+            onRetry={retryStartup}
           />
         </PresentationProvider>
       )}

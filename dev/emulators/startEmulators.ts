@@ -36,7 +36,7 @@ const CLI_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
 };
 
-export type Emulators = Pick<ProcessGroup, 'exited' | 'stop'>;
+export type Emulators = Pick<ProcessGroup, 'exited' | 'stopProcesses'>;
 
 /** Resolves when the emulators accept requests. The functions inherit `environment`. */
 export async function startEmulators({
@@ -57,7 +57,7 @@ export async function startEmulators({
   try {
     await waitUntilReady(group);
   } catch (error) {
-    await group.stop();
+    await group.stopProcesses();
     throw error;
   }
   return group;

@@ -10,17 +10,17 @@ export interface ProcessGroup {
   child: ChildProcess;
   /** Resolves to the exit code, or to null after a signal or a failed start. */
   exited: Promise<number | null>;
-  stop(): Promise<void>;
+  stopProcesses(): Promise<void>;
 }
 
 const runningGroups = new Set<ProcessGroup>();
 
 async function stopGroupsAndExit(signal: NodeJS.Signals): Promise<void> {
-  await Promise.all([...runningGroups].map((group) => group.stop()));
+  await Promise.all([...runningGroups].map((group) => group.stopProcesses()));
   process.exit(128 + constants.signals[signal]);
 }
 
-/** Runs `command` in its own process group, which ends on `stop`, on Ctrl-C and with this process. */
+/** Runs `command` in its own process group, which ends on `stopProcesses`, on Ctrl-C and with this process. */
 export function startProcessGroup(
   command: string,
   commandArguments: string[],
@@ -50,7 +50,7 @@ export function startProcessGroup(
 
   // One SIGINT lets the Firebase CLI stop the Firestore emulator, which is in a group of its own.
   // A second one would make it exit without doing so.
-  async function stop(): Promise<void> {
+  async function stopProcesses(): Promise<void> {
     if (!isStopping && runningGroups.has(group)) {
       isStopping = true;
       process.off('exit', interruptGroup);
@@ -61,7 +61,7 @@ export function startProcessGroup(
     await exited;
   }
 
-  const group = { child, exited, stop };
+  const group = { child, exited, stopProcesses };
   runningGroups.add(group);
   process.once('exit', interruptGroup);
   STOP_SIGNALS.forEach((signal) =>

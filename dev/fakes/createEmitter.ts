@@ -1,5 +1,5 @@
 export interface Emitter<Value> {
-  clear(): void;
+  removeAllListeners(): void;
   emit(value: Value): void;
   /** Returns the function that removes `listener`. */
   subscribe(listener: (value: Value) => void): () => void;
@@ -8,7 +8,7 @@ export interface Emitter<Value> {
 export function createEmitter<Value>(): Emitter<Value> {
   const listeners = new Set<(value: Value) => void>();
   return {
-    clear: () => listeners.clear(),
+    removeAllListeners: () => listeners.clear(),
     emit: (value) => [...listeners].forEach((listener) => listener(value)),
     subscribe(listener) {
       listeners.add(listener);

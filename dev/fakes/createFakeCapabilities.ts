@@ -9,7 +9,7 @@ import type { Coordinates } from '@domain';
 
 import { SAMPLE_JPEG_BASE64 } from './sampleJpeg';
 
-type BiometricOutcome = Awaited<ReturnType<Device['biometrics']['authenticate']>>;
+type BiometricOutcome = Awaited<ReturnType<Device['biometrics']['authenticateUser']>>;
 
 /** Plain state: a caller assigns the settings and reads the counts and lists. */
 export interface CapabilityControls {
@@ -86,14 +86,14 @@ export function createFakeCapabilities(): FakeCapabilities {
 
   const capabilities: FakeCapabilities['capabilities'] = {
     biometrics: {
-      async authenticate() {
+      async authenticateUser() {
         biometrics.promptCount += 1;
         return biometrics.isAvailable ? biometrics.outcome : 'failed';
       },
       isAvailable: async () => biometrics.isAvailable,
     },
     haptics: {
-      vibrate(pattern) {
+      playVibration(pattern) {
         haptics.vibrations.push(pattern);
       },
     },
@@ -110,7 +110,7 @@ export function createFakeCapabilities(): FakeCapabilities {
     },
     locale: { getLanguageCodes: () => locale.languageCodes },
     location: { getCoordinates },
-    permissions: { getState: async (name) => permissions.states[name], request: requestPermission },
+    permissions: { getState: async (name) => permissions.states[name], requestPermission },
   };
 
   return { capabilities, controls, takePhoto };

@@ -3,7 +3,7 @@ import type { Device } from '@/device/types';
 /** Both clocks keep running in real time. Moving them fires no timer. */
 export interface ClockControls {
   /** Moves both clocks, as elapsed time does. */
-  advance(durationMs: number): void;
+  advanceClocks(durationMs: number): void;
   advanceMonotonic(durationMs: number): void;
   /** Moves only the wall clock, as sleep or a change of the phone's time does. */
   advanceWallClock(durationMs: number): void;
@@ -13,7 +13,7 @@ export interface ClockControls {
 export interface FakeClock {
   controls: ClockControls;
   /** Returns the clock of a new process, whose monotonic time starts at 0. */
-  open(): Device['clock'];
+  createProcessClock(): Device['clock'];
 }
 
 export function createFakeClock(): FakeClock {
@@ -22,7 +22,7 @@ export function createFakeClock(): FakeClock {
 
   return {
     controls: {
-      advance(durationMs) {
+      advanceClocks(durationMs) {
         monotonicOffsetMs += durationMs;
         wallClockOffsetMs += durationMs;
       },
@@ -36,7 +36,7 @@ export function createFakeClock(): FakeClock {
         wallClockOffsetMs = nowMs - Date.now();
       },
     },
-    open() {
+    createProcessClock() {
       const originMs = performance.now() + monotonicOffsetMs;
       return {
         getMonotonicMs: () => performance.now() + monotonicOffsetMs - originMs,

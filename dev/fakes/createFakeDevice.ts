@@ -63,25 +63,25 @@ export function createFakeDevice(options: FakeDeviceOptions): FakeDevice {
       appState: { getVisibility: () => visibility, subscribe: visibilityChanges.subscribe },
       appVersion: version,
       camera: { ScannerView: scanner.ScannerView, takePhoto },
-      clock: clock.open(),
+      clock: clock.createProcessClock(),
       crypto,
       DatePicker,
-      files: toFileStore(files.open(isAlive)),
-      keychain: toFileStore(keychain.open(isAlive)),
+      files: toFileStore(files.openStore(isAlive)),
+      keychain: toFileStore(keychain.openStore(isAlive)),
       network: {
         subscribe(listener) {
           listener(isConnected);
           return connectivityChanges.subscribe(listener);
         },
       },
-      storage: storage.open(isAlive),
+      storage: storage.openStore(isAlive),
     };
   }
 
   function killProcess(): void {
     killCount += 1;
-    connectivityChanges.clear();
-    visibilityChanges.clear();
+    connectivityChanges.removeAllListeners();
+    visibilityChanges.removeAllListeners();
     visibility = 'foreground';
   }
 

@@ -23,7 +23,7 @@ export interface StoreControls {
   /** Returns the function that removes `fault`. */
   addFault(fault: StoreFault): () => void;
   /** Truncates the stored value of `key`. */
-  corrupt(key: string): Promise<void>;
+  corruptValue(key: string): Promise<void>;
   getEntries(): Promise<Record<string, string | null>>;
   /** Every operation that the app has started, oldest first. */
   operations: { keys: string[]; operation: StoreOperation }[];
@@ -33,14 +33,14 @@ export interface StoreControls {
 export interface FakeStore {
   controls: StoreControls;
   /** Once `isAlive` returns false, operations on the returned store neither run nor settle. */
-  open(isAlive: () => boolean): BackingStore;
+  openStore(isAlive: () => boolean): BackingStore;
 }
 
 export function createFakeStore(backingStore = createMemoryStore()): FakeStore {
   const faults = createFaultList<StoreFault>();
   const operations: StoreControls['operations'] = [];
 
-  function open(isAlive: () => boolean): BackingStore {
+  function openStore(isAlive: () => boolean): BackingStore {
     async function suspendIfKilled(): Promise<void> {
       if (!isAlive()) {
         await new Promise(() => undefined);
@@ -50,11 +50,11 @@ export function createFakeStore(backingStore = createMemoryStore()): FakeStore {
     async function runOperation<Result>(
       operation: StoreOperation,
       keys: string[],
-      execute: () => Promise<Result>,
+      executeOperation: () => Promise<Result>,
     ): Promise<Result> {
       await suspendIfKilled();
       operations.push({ keys, operation });
-      const { fault, removed } = faults.take((entry) => isMatch(entry, operation, keys)) ?? {};
+      const { fault, removed } = faults.takeFault((entry) => isMatch(entry, operation, keys)) ?? {};
       if (fault?.kind === 'fail' || fault?.kind === 'full') {
         const cause = fault.kind === 'full' ? 'database or disk is full' : 'I/O error';
         throw new Error(`${operation} of keys [${keys.join(', ')}] failed: ${cause}`);
@@ -66,7 +66,7 @@ export function createFakeStore(backingStore = createMemoryStore()): FakeStore {
         await removed;
       }
       await suspendIfKilled();
-      const result = await execute();
+      const result = await executeOperation();
       if (fault?.kind === 'hold_result') {
         await removed;
       }
@@ -83,7 +83,7 @@ export function createFakeStore(backingStore = createMemoryStore()): FakeStore {
     };
   }
 
-  async function corrupt(key: string): Promise<void> {
+  async function corruptValue(key: string): Promise<void> {
     const value = await toFileStore(backingStore).getItem(key);
     if (value === null) {
       throw new Error(`key must exist in the store, received ${key}`);
@@ -93,13 +93,13 @@ export function createFakeStore(backingStore = createMemoryStore()): FakeStore {
 
   return {
     controls: {
-      addFault: faults.add,
-      corrupt,
+      addFault: faults.addFault,
+      corruptValue,
       getEntries: async () => backingStore.getMany(await backingStore.getAllKeys()),
       operations,
       setEntries: (entries) => backingStore.setMany(entries),
     },
-    open,
+    openStore,
   };
 }
 

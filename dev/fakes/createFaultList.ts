@@ -1,8 +1,8 @@
 export interface FaultList<Fault> {
   /** Returns the function that removes `fault` and releases the operations that it holds. */
-  add(fault: Fault): () => void;
+  addFault(fault: Fault): () => void;
   /** Returns the oldest matching fault, and counts one use against its `times`. */
-  take(matches: (fault: Fault) => boolean): ActiveFault<Fault> | undefined;
+  takeFault(matches: (fault: Fault) => boolean): ActiveFault<Fault> | undefined;
 }
 
 export interface ActiveFault<Fault> {
@@ -14,7 +14,7 @@ export function createFaultList<Fault extends { times?: number }>(): FaultList<F
   const entries = new Set<ActiveFault<Fault> & { remainingCount: number }>();
 
   return {
-    add(fault) {
+    addFault(fault) {
       let resolveRemoved: () => void;
       const removed = new Promise<void>((resolve) => {
         resolveRemoved = resolve;
@@ -26,7 +26,7 @@ export function createFaultList<Fault extends { times?: number }>(): FaultList<F
         resolveRemoved();
       };
     },
-    take(matches) {
+    takeFault(matches) {
       const entry = [...entries].find(
         ({ fault, remainingCount }) => remainingCount > 0 && matches(fault),
       );

@@ -72,12 +72,12 @@ export function createNetworkConditions(): NetworkConditions {
   let mode: NetworkMode = 'online';
 
   return {
-    addRule: rules.add,
+    addRule: rules.addFault,
     getMode: () => mode,
     getRequests: (target) => requests.filter((request) => !target || request.target === target),
     recordRequest(request) {
       requests.push(request);
-      return rules.take(
+      return rules.takeFault(
         ({ bodyIncludes = '', target }) =>
           mode === 'online' && target === request.target && request.body.includes(bodyIncludes),
       );

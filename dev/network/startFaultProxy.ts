@@ -19,7 +19,7 @@ const HTTP2_PREFACE = 'PRI ';
 interface Closable {
   close(): Promise<void>;
   /** Resets every current and later connection, and keeps the ports reserved until `close`. */
-  disconnect(): void;
+  closeConnections(): void;
 }
 
 export interface FaultProxy extends Closable {
@@ -44,7 +44,7 @@ export async function startFaultProxy(
     async close() {
       await Promise.all(listeners.map((listener) => listener.close()));
     },
-    disconnect: () => listeners.forEach((listener) => listener.disconnect()),
+    closeConnections: () => listeners.forEach((listener) => listener.closeConnections()),
     ports: { auth: auth.port, firestore: firestore.port, functions: functions.port },
   };
 }
@@ -82,17 +82,17 @@ async function startListener(route: ProxyRoute, port = 0): Promise<Closable & { 
   });
   await once(tcpServer.listen(port, EMULATOR_HOST), 'listening');
 
-  function disconnect(): void {
+  function closeConnections(): void {
     isDisconnected = true;
     sockets.forEach((socket) => socket.destroy());
   }
 
   return {
     async close() {
-      disconnect();
+      closeConnections();
       await Promise.all([once(tcpServer.close(), 'close'), channelTracker.terminateChannels()]);
     },
-    disconnect,
+    closeConnections,
     port: (tcpServer.address() as AddressInfo).port,
   };
 }

@@ -70,7 +70,7 @@ async function runTests(jestArguments: string[]): Promise<void> {
     // A selection, such as the soak run, reports every failure.
     printSummary(jestArguments.length === 0 ? await rerunAfterEmulatorRace(results) : results);
   } finally {
-    await emulators.stop();
+    await emulators.stopProcesses();
   }
 }
 

@@ -64,7 +64,7 @@ async function startDev({ platform }: { platform?: Platform }): Promise<void> {
     ]);
     throw new Error(exitMessage);
   } finally {
-    await Promise.all([metro.stop(), emulators.stop()]);
+    await Promise.all([metro.stopProcesses(), emulators.stopProcesses()]);
   }
 }
 

@@ -58,7 +58,7 @@ async function takeScreenshots(selectors: string[], options: Options): Promise<v
   try {
     await captureFeatures(features, variants, options.jobs);
   } finally {
-    await emulators?.stop();
+    await emulators?.stopProcesses();
   }
 }
 

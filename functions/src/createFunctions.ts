@@ -39,17 +39,17 @@ export function createFunctions(
   };
 }
 
-/** Calls `handle` for each new record of `collectionName`, and again if it fails. */
+/** Calls `handleRecord` for each new record of `collectionName`, and again if it fails. */
 function createTrigger<Name extends CollectionName>(
   server: ServerContext,
   collectionName: Name,
-  handle: (server: ServerContext, record: CollectionRecords[Name]) => Promise<void>,
+  handleRecord: (server: ServerContext, record: CollectionRecords[Name]) => Promise<void>,
   timeoutSeconds = TRIGGER_TIMEOUT_SECONDS,
 ): Trigger {
   const document: string = `${collectionName}/{id}`;
   return onDocumentCreated({ document, retry: true, timeoutSeconds }, async ({ data }) => {
     if (data) {
-      await handle(server, fromDocumentData(data.data()));
+      await handleRecord(server, fromDocumentData(data.data()));
     }
   });
 }

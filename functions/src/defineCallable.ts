@@ -27,7 +27,10 @@ export interface StaffContext extends AccountContext {
 export type CallableFactory = (server: ServerContext) => CallableFunction<unknown, Promise<object>>;
 
 interface Definition<Name extends CallableName, Context> {
-  handle(context: Context, input: CallableRequest<Name>): Promise<Callables[Name]['response']>;
+  handleRequest(
+    context: Context,
+    input: CallableRequest<Name>,
+  ): Promise<Callables[Name]['response']>;
   schema: z.ZodType<CallableRequest<Name>>;
 }
 
@@ -41,12 +44,12 @@ interface StaffDefinition<Name extends CallableName> extends Definition<Name, St
   roles?: readonly Role[];
 }
 
-/** A callable for any enabled account. `handle` decides what that account may do. */
+/** A callable for any enabled account. `handleRequest` decides what that account may do. */
 export function defineAccountCallable<Name extends CallableName>(
   definition: Definition<Name, AccountContext>,
 ): CallableFactory {
   return createFactory((context, data) =>
-    definition.handle(context, parseInput(definition.schema, data)),
+    definition.handleRequest(context, parseInput(definition.schema, data)),
   );
 }
 
@@ -54,25 +57,25 @@ export function defineAccountCallable<Name extends CallableName>(
 export function defineStaffCallable<Name extends CallableName>(
   definition: StaffDefinition<Name>,
 ): CallableFactory {
-  const { getActionTime, handle, roles = ROLES, schema } = definition;
+  const { getActionTime, handleRequest, roles = ROLES, schema } = definition;
   return createFactory((context, data) => {
     const { account, nowMs } = context;
     const staff = authorizeStaff(account, roles);
     assertSessionActive(account, getActionTime ? nowMs - SESSION_GRACE_MS : nowMs);
     const input = parseInput(schema, data);
     assertSessionActive(account, Math.min(getActionTime?.(input) ?? nowMs, nowMs));
-    return handle({ ...context, staff }, input);
+    return handleRequest({ ...context, staff }, input);
   });
 }
 
 function createFactory(
-  handle: (context: AccountContext, data: unknown) => Promise<object>,
+  handleRequest: (context: AccountContext, data: unknown) => Promise<object>,
 ): CallableFactory {
   return (server) =>
     onCall(async ({ auth, data }: HttpsRequest<unknown>) => {
       try {
         const account = await authenticateAccount(server.firestore, auth);
-        const response = await handle({ ...server, account, nowMs: Date.now() }, data ?? {});
+        const response = await handleRequest({ ...server, account, nowMs: Date.now() }, data ?? {});
         // The callable protocol would send an undefined field as null.
         return omitUndefined({ ...response, serverNowMs: Date.now() });
       } catch (error) {

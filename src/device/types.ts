@@ -55,7 +55,7 @@ export interface Device {
   appVersion: string;
   biometrics: {
     /** Falls back to the phone's passcode. `failed` includes a lockout. Never rejects. */
-    authenticate(labels: {
+    authenticateUser(labels: {
       cancelLabel: string;
       /** The label of the passcode button on iOS. */
       fallbackLabel?: string;
@@ -87,7 +87,7 @@ export interface Device {
   DatePicker: ComponentType<DatePickerProps>;
   /** Private files, for values too large for `storage`. A key is a file name. */
   files: TextStore & { getAllKeys(): Promise<string[]> };
-  haptics: { vibrate(pattern: VibrationPattern): void };
+  haptics: { playVibration(pattern: VibrationPattern): void };
   keychain: TextStore;
   links: {
     /** Rejects when the phone cannot place calls. */
@@ -107,7 +107,7 @@ export interface Device {
     /** Never rejects. */
     getState(name: PermissionName): Promise<PermissionState>;
     /** Never rejects. Concurrent requests are shown one after the other. */
-    request(name: PermissionName): Promise<PermissionState>;
+    requestPermission(name: PermissionName): Promise<PermissionState>;
   };
   /** Separate calls are not ordered; one `setMany` is atomic. */
   storage: {

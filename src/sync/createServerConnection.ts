@@ -15,7 +15,7 @@ const PROBE_TIMEOUT_MS = 8000;
 /** Calls the functions, and derives the clock offset and reachability from the outcomes. */
 export interface ServerConnection {
   /** Rejects after `timeoutMs`, and when the user has changed since the call began. */
-  call<Name extends CallableName>(
+  callFunction<Name extends CallableName>(
     name: Name,
     request: CallableRequest<Name>,
     timeoutMs?: number,
@@ -23,7 +23,7 @@ export interface ServerConnection {
   /** Classifies the error of a write. It is `refused` only if the account itself is accepted. */
   diagnoseError(error: unknown): Promise<ErrorClass>;
   /** Asks for the server time. Resolves to the class of the failure, or to null on success. */
-  probe(): Promise<ErrorClass | null>;
+  probeServer(): Promise<ErrorClass | null>;
 }
 
 export function createServerConnection(
@@ -75,19 +75,19 @@ export function createServerConnection(
     }
   }
 
-  function probe(): Promise<ErrorClass | null> {
+  function probeServer(): Promise<ErrorClass | null> {
     activeProbe ??= requestServerTime();
     return activeProbe;
   }
 
   return {
-    async call(name, request, timeoutMs) {
+    async callFunction(name, request, timeoutMs) {
       try {
         return await callAsSessionUser(name, request, timeoutMs);
       } catch (error) {
         // One failed request does not show that the server is unreachable.
         if (classifyError(error) === 'transient') {
-          void probe();
+          void probeServer();
         }
         throw error;
       }
@@ -104,8 +104,8 @@ export function createServerConnection(
       }
       // A probe that began before the error says nothing about it.
       await activeProbe;
-      return (await probe()) ?? 'refused';
+      return (await probeServer()) ?? 'refused';
     },
-    probe,
+    probeServer,
   };
 }

@@ -34,15 +34,15 @@ export async function startRuntime(dependencies: AppDependencies): Promise<Runti
   return {
     ...services,
     panic,
-    stop() {
-      persistence.stop();
-      outbox.stop();
-      panic.stop();
+    stopRuntime() {
+      persistence.stopWriting();
+      outbox.stopSending();
+      panic.stopController();
       stopSessionMonitor();
       stopPushRegistration();
       stopReadReceipts();
       stopWalkInMonitor();
-      syncController.stop();
+      syncController.stopController();
     },
     syncNow: syncController.syncNow,
   };

@@ -27,7 +27,7 @@ export interface Services extends AppDependencies {
 
 export interface Runtime extends Services {
   panic: PanicController;
-  stop(): void;
+  stopRuntime(): void;
   /** Restarts the listeners and downloads, and sends the outbox without its backoff delay. */
   syncNow(): Promise<void>;
 }

@@ -16,7 +16,7 @@ async function renderAppAfterCourierVisit() {
 test('admits a returning courier in at most 5 taps and 3 keys from the Dashboard', async () => {
   const { app, earlierVisit, fixture } = await renderAppAfterCourierVisit();
   const counts = { keys: 0, taps: 0 };
-  async function tap(role, name) {
+  async function pressControl(role, name) {
     fireEvent.press(await app.findByRole(role, { disabled: false, name }));
     counts.taps += 1;
   }
@@ -27,12 +27,12 @@ test('admits a returning courier in at most 5 taps and 3 keys from the Dashboard
     counts.keys += text.length;
   }
 
-  await tap('button', 'Manual Entry');
+  await pressControl('button', 'Manual Entry');
   await typeKeys('Visitor name', 'pen');
-  await tap('button', /^Carlos Peña, Unit A-101, TRK-9041/);
-  await tap('button', 'Override with note');
-  await tap('radio', 'Delivery');
-  await tap('button', 'Admit');
+  await pressControl('button', /^Carlos Peña, Unit A-101, TRK-9041/);
+  await pressControl('button', 'Override with note');
+  await pressControl('radio', 'Delivery');
+  await pressControl('button', 'Admit');
 
   await app.findByText('Carlos Peña admitted');
   expect(counts).toEqual({ keys: 3, taps: 5 });

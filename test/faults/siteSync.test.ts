@@ -55,7 +55,7 @@ test('a response that is handled after a suspension does not set the clock back'
     action: { kind: 'hold_response' },
     target: 'getServerTime',
   });
-  const response = runtime.server.call('getServerTime', {});
+  const response = runtime.server.callFunction('getServerTime', {});
   phone.controls.clock.advanceWallClock(HOUR_MS);
 
   releaseResponse();

@@ -3,12 +3,15 @@ import { once } from 'node:events';
 import { startProcessGroup } from '../startProcessGroup';
 
 test('ends the descendants of the command on stop', async () => {
-  const { child, stop } = startProcessGroup('sh', ['-c', 'sleep 600 & echo started; wait']);
+  const { child, stopProcesses } = startProcessGroup('sh', [
+    '-c',
+    'sleep 600 & echo started; wait',
+  ]);
   await once(child.stdout, 'data');
   // The descendant inherits the pipe, so the pipe closes only after the descendant has ended.
   const pipeClosed = once(child.stdout, 'close');
 
-  await stop();
+  await stopProcesses();
 
   await pipeClosed;
   expect(child.signalCode).toBe('SIGINT');

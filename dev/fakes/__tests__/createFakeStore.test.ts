@@ -3,8 +3,8 @@ import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { createFakeStore } from '../createFakeStore';
 
 test('fails only as many writes as the fault allows', async () => {
-  const { controls, open } = createFakeStore();
-  const store = open(() => true);
+  const { controls, openStore } = createFakeStore();
+  const store = openStore(() => true);
   controls.addFault({ kind: 'full', operation: 'write', times: 1 });
 
   await expect(store.setMany({ first: '1' })).rejects.toThrow('disk is full');
@@ -19,11 +19,11 @@ test.each([
 ] as const)(
   'stores $expectedEntries and confirms nothing when the process dies during $kind',
   async ({ expectedEntries, kind }) => {
-    const { controls, open } = createFakeStore();
+    const { controls, openStore } = createFakeStore();
     const removeFault = controls.addFault({ kind, operation: 'write' });
     const onSettled = jest.fn();
     let isAlive = true;
-    open(() => isAlive)
+    openStore(() => isAlive)
       .setMany({ outbox: '1' })
       .finally(onSettled);
     await flushMicrotasks();

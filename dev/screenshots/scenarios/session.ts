@@ -70,13 +70,13 @@ export const scenarios: Scenarios = {
       await pressButton(context, t('session:lock.biometricUnlock'));
       await phone.setOffline(true);
       await admitPass(context, community.passes.permanent.qrText);
-      await phone.controlDevice(({ clock }) => clock.advance(11.6 * 3_600_000));
+      await phone.controlDevice(({ clock }) => clock.advanceClocks(11.6 * 3_600_000));
       await phone.runInBackground(0);
       await waitForText(context, t('session:notices.renew'));
       await capture('expiry-warning');
       await pressButton(context, t('session:notices.renew'));
       await capture('renewal');
-      await phone.controlDevice(({ clock }) => clock.advance(3_600_000));
+      await phone.controlDevice(({ clock }) => clock.advanceClocks(3_600_000));
       await waitForText(context, t('session:lock.expired.title'));
       await capture('expired');
     },

@@ -7,7 +7,7 @@ import { idSchema } from '../schemas';
 
 /** The first acknowledgement wins; a later one returns the alert unchanged. */
 export const acknowledgePanic = defineStaffCallable<'acknowledgePanic'>({
-  handle: ({ firestore, nowMs, staff }, { alertId }) =>
+  handleRequest: ({ firestore, nowMs, staff }, { alertId }) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'panicAlerts', alertId);
       const alert = await getSiteRecord(reference, staff.siteId, transaction);

@@ -14,7 +14,7 @@ const matchableNameSchema = nameSchema.refine(
 const commonFields = { id: idSchema, reason: noteSchema };
 
 export const addWatchlistEntry = defineStaffCallable<'addWatchlistEntry'>({
-  async handle({ firestore, nowMs, staff }, input) {
+  async handleRequest({ firestore, nowMs, staff }, input) {
     const reference = getReference(firestore, 'watchlistEntries', input.id);
     const { record } = await createRecordOnce(reference, {
       ...input,

@@ -21,7 +21,7 @@ const PUSH_WAIT_MS = 500;
 
 export const admitVisit = defineStaffCallable<'admitVisit'>({
   getActionTime: ({ entry, mode }) => (mode === 'record' ? entry.entryAt : undefined),
-  handle: handleAdmission,
+  handleRequest: handleAdmission,
   schema: admissionSchema,
 });
 

@@ -6,7 +6,7 @@ import { getReference, getSiteRecord, updateRecord } from '../records';
 import { idSchema } from '../schemas';
 
 export const cancelApproval = defineStaffCallable<'cancelApproval'>({
-  handle: ({ firestore, staff }, { requestId }) =>
+  handleRequest: ({ firestore, staff }, { requestId }) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'approvalRequests', requestId);
       const request = await getSiteRecord(reference, staff.siteId, transaction);

@@ -8,7 +8,7 @@ import { allowAbsent, idSchema, instantSchema, noteSchema } from '../schemas';
 
 export const closeVisit = defineStaffCallable<'closeVisit'>({
   getActionTime: ({ exitAt }) => exitAt,
-  handle: ({ firestore, nowMs, staff }, exit) =>
+  handleRequest: ({ firestore, nowMs, staff }, exit) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'visits', exit.visitId);
       const visit = await getSiteRecord(reference, staff.siteId, transaction);

@@ -6,7 +6,7 @@ import { isSitePhoto, SIGNED_URL_LIFETIME_MS } from '../photos';
 import { photoKeySchema } from '../schemas';
 
 export const createPhotoDownloadUrl = defineStaffCallable<'createPhotoDownloadUrl'>({
-  async handle({ nowMs, photoStorage, staff }, { photoKey }) {
+  async handleRequest({ nowMs, photoStorage, staff }, { photoKey }) {
     if (!isSitePhoto(photoKey, staff)) {
       throw createAccessError('wrong_role', `photoKey ${photoKey} belongs to another site`);
     }

@@ -7,7 +7,7 @@ import { instantSchema, photoKeySchema } from '../schemas';
 
 export const createPhotoUploadUrl = defineStaffCallable<'createPhotoUploadUrl'>({
   getActionTime: ({ takenAt }) => takenAt,
-  async handle({ nowMs, photoStorage, staff }, { photoKey }) {
+  async handleRequest({ nowMs, photoStorage, staff }, { photoKey }) {
     if (!isOwnPhoto(photoKey, staff)) {
       throw createAccessError('wrong_role', `photoKey ${photoKey} belongs to another user or site`);
     }

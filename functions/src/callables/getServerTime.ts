@@ -4,6 +4,6 @@ import { defineStaffCallable } from '../defineCallable';
 
 /** Has no body of its own: every callable checks access and adds `serverNowMs`. */
 export const getServerTime = defineStaffCallable<'getServerTime'>({
-  handle: () => Promise.resolve({}),
+  handleRequest: () => Promise.resolve({}),
   schema: z.strictObject({}),
 });

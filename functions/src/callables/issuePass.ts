@@ -4,7 +4,7 @@ import { assertPassAccess } from '../passAccess';
 import { findRecord, getReference } from '../records';
 
 export const issuePass = defineAccountCallable<'issuePass'>({
-  async handle(context, input) {
+  async handleRequest(context, input) {
     const { firestore, getSigningKey } = context;
     const reference = getReference(firestore, 'units', input.unitId);
     assertPassAccess(context, await findRecord(reference), reference.path);

@@ -6,7 +6,7 @@ import { getReference, getSiteRecord } from '../records';
 import { idSchema } from '../schemas';
 
 export const markHandoverRead = defineStaffCallable<'markHandoverRead'>({
-  async handle({ firestore, staff }, { noteId }) {
+  async handleRequest({ firestore, staff }, { noteId }) {
     const reference = getReference(firestore, 'handoverNotes', noteId);
     await getSiteRecord(reference, staff.siteId);
     await reference.update({ readBy: FieldValue.arrayUnion(staff.userId) });

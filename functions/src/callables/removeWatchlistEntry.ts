@@ -7,7 +7,7 @@ import { idSchema } from '../schemas';
 
 /** Removing an entry that is already gone succeeds. */
 export const removeWatchlistEntry = defineStaffCallable<'removeWatchlistEntry'>({
-  handle: ({ firestore, staff }, { entryId }) =>
+  handleRequest: ({ firestore, staff }, { entryId }) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'watchlistEntries', entryId);
       const entry = await findRecord(reference, transaction);

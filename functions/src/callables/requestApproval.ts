@@ -12,7 +12,7 @@ import { createRecordOnce, getRecord, getReference, getSiteRecord, updateRecord 
 import { allowAbsent, companionsSchema, idSchema, nameSchema, plateSchema } from '../schemas';
 
 export const requestApproval = defineStaffCallable<'requestApproval'>({
-  async handle(context, input) {
+  async handleRequest(context, input) {
     const { firestore, nowMs, staff } = context;
     const unit = await getSiteRecord(getReference(firestore, 'units', input.unitId), staff.siteId);
     const reference = getReference(firestore, 'approvalRequests', input.id);

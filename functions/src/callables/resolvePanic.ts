@@ -7,7 +7,7 @@ import { idSchema } from '../schemas';
 
 /** The first resolution wins. An alert can be resolved without an acknowledgement. */
 export const resolvePanic = defineStaffCallable<'resolvePanic'>({
-  handle: ({ firestore, nowMs, staff }, { alertId }) =>
+  handleRequest: ({ firestore, nowMs, staff }, { alertId }) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'panicAlerts', alertId);
       const alert = await getSiteRecord(reference, staff.siteId, transaction);

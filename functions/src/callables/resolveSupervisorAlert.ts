@@ -7,7 +7,7 @@ import { idSchema } from '../schemas';
 
 /** The first resolution wins; a later one returns the alert unchanged. */
 export const resolveSupervisorAlert = defineStaffCallable<'resolveSupervisorAlert'>({
-  handle: ({ firestore, nowMs, staff }, { alertId }) =>
+  handleRequest: ({ firestore, nowMs, staff }, { alertId }) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'supervisorAlerts', alertId);
       const alert = await getSiteRecord(reference, staff.siteId, transaction);

@@ -16,7 +16,7 @@ type Answer = Callables['respondToApproval']['request'];
 type Outcome = Callables['respondToApproval']['response']['outcome'];
 
 export const respondToApproval = defineAccountCallable<'respondToApproval'>({
-  async handle(context, answer) {
+  async handleRequest(context, answer) {
     const { alert, outcome } = await context.firestore.runTransaction((transaction) =>
       commitAnswer(context, transaction, answer),
     );

@@ -4,7 +4,7 @@ import { assertPassAccess } from '../passAccess';
 import { findRecord, getReference } from '../records';
 
 export const revokePass = defineAccountCallable<'revokePass'>({
-  async handle(context, { passId }) {
+  async handleRequest(context, { passId }) {
     const reference = getReference(context.firestore, 'passes', passId);
     const pass = await findRecord(reference);
     const unit = pass && (await findRecord(getReference(context.firestore, 'units', pass.unitId)));

@@ -8,7 +8,7 @@ import { getReference, getSiteRecord, updateRecord } from '../records';
 import { allowAbsent, idSchema, noteSchema } from '../schemas';
 
 export const updateIncidentStatus = defineStaffCallable<'updateIncidentStatus'>({
-  handle: ({ firestore, nowMs, staff }, { incidentId, resolutionNote, status }) =>
+  handleRequest: ({ firestore, nowMs, staff }, { incidentId, resolutionNote, status }) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'incidents', incidentId);
       const incident = await getSiteRecord(reference, staff.siteId, transaction);

@@ -9,7 +9,7 @@ import { codeSchema } from '../schemas';
 
 /** Changes nothing: `admitVisit` consumes the pass. */
 export const validatePass = defineStaffCallable<'validatePass'>({
-  async handle(context, { code }) {
+  async handleRequest(context, { code }) {
     const { firestore, nowMs, staff } = context;
     const { passId, rejectionReason } = await resolveCode(context, code);
     if (rejectionReason) {

@@ -5,7 +5,7 @@ import type { Device } from '../types';
 const sensor = new ReactNativeBiometrics({ allowDeviceCredentials: true });
 
 export const biometrics: Device['biometrics'] = {
-  async authenticate({ cancelLabel, fallbackLabel, promptMessage }) {
+  async authenticateUser({ cancelLabel, fallbackLabel, promptMessage }) {
     try {
       const { success } = await sensor.simplePrompt({
         cancelButtonText: cancelLabel,

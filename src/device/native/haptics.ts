@@ -16,7 +16,7 @@ const ANDROID_ALARM_PATTERN_MS = [0, 800, 200, 800, 200, 800, 200, 800];
 const IOS_ALARM_PATTERN_MS = [0, 600, 600, 600, 600, 600, 600];
 
 export const haptics: Device['haptics'] = {
-  vibrate(pattern) {
+  playVibration(pattern) {
     if (pattern === 'alarm') {
       // Haptic feedback is too faint to notice in a pocket.
       Vibration.vibrate(Platform.OS === 'ios' ? IOS_ALARM_PATTERN_MS : ANDROID_ALARM_PATTERN_MS);

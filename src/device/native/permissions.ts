@@ -56,7 +56,7 @@ export function createPermissions(): Device['permissions'] {
       }
     },
 
-    request(name) {
+    requestPermission(name) {
       // Android cancels a request that starts while another dialog is open.
       const request = previousRequest.then(() => showDialog(name));
       previousRequest = request;

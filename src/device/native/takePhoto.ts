@@ -44,7 +44,7 @@ async function capturePhoto(): Promise<PhotoCapture> {
 }
 
 export async function takePhoto(permissions: Device['permissions']): Promise<PhotoCapture> {
-  if ((await permissions.request('camera')) !== 'granted') {
+  if ((await permissions.requestPermission('camera')) !== 'granted') {
     return { outcome: 'permission_denied' };
   }
   return capturePhoto().catch(() => ({ outcome: 'failed' }));

@@ -41,7 +41,7 @@ export function useAlertActions(): AlertActions {
   }
 
   async function acknowledgePanic(alertId: string): Promise<FloatingMessage> {
-    const { alert } = await server.call('acknowledgePanic', { alertId });
+    const { alert } = await server.callFunction('acknowledgePanic', { alertId });
     store.dispatch(cacheRecords({ panicAlerts: [alert] }));
     if (alert.state === 'resolved') {
       return getResolvedMessage(alert.resolvedBy);
@@ -52,13 +52,13 @@ export function useAlertActions(): AlertActions {
   }
 
   async function resolvePanic(alertId: string): Promise<FloatingMessage> {
-    const { alert } = await server.call('resolvePanic', { alertId });
+    const { alert } = await server.callFunction('resolvePanic', { alertId });
     store.dispatch(cacheRecords({ panicAlerts: [alert] }));
     return getResolvedMessage(alert.resolvedBy);
   }
 
   async function resolveSupervisorAlert(alertId: string): Promise<FloatingMessage> {
-    const { alert } = await server.call('resolveSupervisorAlert', { alertId });
+    const { alert } = await server.callFunction('resolveSupervisorAlert', { alertId });
     store.dispatch(cacheRecords({ supervisorAlerts: [alert] }));
     return getResolvedMessage(alert.resolvedBy);
   }

@@ -9,11 +9,11 @@ import { useRuntime } from './useRuntime';
 
 export interface DraftAccess<Values> {
   /** Removes the draft and deletes its photos, except those that are queued for upload. */
-  discard(): void;
-  read(): Draft<Values> | undefined;
+  discardDraft(): void;
+  readDraft(): Draft<Values> | undefined;
   /** Removes the draft and keeps its photos, which the outbox now owns. */
-  remove(): void;
-  save(values: Values, photoKeys?: string[]): void;
+  clearDraft(): void;
+  saveValues(values: Values, photoKeys?: string[]): void;
 }
 
 /** Form input that persists across process death. Saving does not render the caller again. */
@@ -21,17 +21,17 @@ export function useDraft<Values>(draftKey: string): DraftAccess<Values> {
   const runtime = useRuntime();
   const { store } = runtime;
   return useMemo(() => {
-    const read = (): Draft<Values> | undefined =>
+    const readDraft = (): Draft<Values> | undefined =>
       store.getState().drafts[draftKey] as Draft<Values> | undefined;
-    const remove = (): void => void store.dispatch(removeDraft(draftKey));
+    const clearDraft = (): void => void store.dispatch(removeDraft(draftKey));
     return {
-      discard() {
-        read()?.photoKeys.forEach((photoKey) => discardPhoto(runtime, photoKey));
-        remove();
+      discardDraft() {
+        readDraft()?.photoKeys.forEach((photoKey) => discardPhoto(runtime, photoKey));
+        clearDraft();
       },
-      read,
-      remove,
-      save(values, photoKeys = []) {
+      readDraft,
+      clearDraft,
+      saveValues(values, photoKeys = []) {
         // The store freezes what it holds, and a form library mutates its values.
         const draft = JSON.parse(JSON.stringify({ photoKeys, values })) as Draft;
         store.dispatch(saveDraft({ draft, draftKey }));

@@ -29,7 +29,9 @@ export function usePermission(name: PermissionName): Permission {
 
   return {
     changePermission: () =>
-      permission === 'requestable' ? permissions.request(name).then(setPermission) : openSettings(),
+      permission === 'requestable'
+        ? permissions.requestPermission(name).then(setPermission)
+        : openSettings(),
     permission,
   };
 }

@@ -7,7 +7,7 @@ import { startRuntime } from '@/sync/startRuntime';
 export type Startup = { runtime: Runtime; state: 'ready' } | { state: 'failed' | 'loading' };
 
 export function useRuntimeStartup({ device, firebase, pushGateway }: AppDependencies): {
-  retry: () => void;
+  retryStartup: () => void;
   startup: Startup;
 } {
   const [attemptCount, setAttemptCount] = useState(0);
@@ -19,20 +19,20 @@ export function useRuntimeStartup({ device, firebase, pushGateway }: AppDependen
     startRuntime({ device, firebase, pushGateway }).then(
       (startedRuntime) => {
         runtime = startedRuntime;
-        return isMounted ? setStartup({ runtime, state: 'ready' }) : runtime.stop();
+        return isMounted ? setStartup({ runtime, state: 'ready' }) : runtime.stopRuntime();
       },
       () => isMounted && setStartup({ state: 'failed' }),
     );
     return () => {
       isMounted = false;
-      runtime?.stop();
+      runtime?.stopRuntime();
     };
   }, [attemptCount, device, firebase, pushGateway]);
 
-  const retry = useCallback(() => {
+  const retryStartup = useCallback(() => {
     setStartup({ state: 'loading' });
     setAttemptCount((count) => count + 1);
   }, []);
 
-  return { retry, startup };
+  return { retryStartup, startup };
 }

@@ -11,7 +11,7 @@ export interface CodeForm {
   isSheetVisible: boolean;
   /** Replaces the typed text when `code` is given. */
   openSheet(code?: string): void;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
 }
 
 /** `submitCode` resolves to the message to show beside the field, if there is one. */
@@ -37,7 +37,7 @@ export function useCodeForm(submitCode: (code: string) => Promise<string | undef
     [reset],
   );
 
-  const submit = handleSubmit(async ({ code }) => {
+  const submitForm = handleSubmit(async ({ code }) => {
     const message = await submitCode(code);
     if (message) {
       setError('code', { message });
@@ -46,5 +46,11 @@ export function useCodeForm(submitCode: (code: string) => Promise<string | undef
     }
   });
 
-  return { closeSheet: () => setIsSheetVisible(false), control, isSheetVisible, openSheet, submit };
+  return {
+    closeSheet: () => setIsSheetVisible(false),
+    control,
+    isSheetVisible,
+    openSheet,
+    submitForm,
+  };
 }

@@ -48,10 +48,10 @@ export function useCodeHandler(purpose: StackRoutes['Scanner']['purpose']): Code
       return undefined;
     }
     if ('problem' in lookup) {
-      haptics.vibrate('error');
+      haptics.playVibration('error');
       return t(EXIT_PROBLEM_KEYS[lookup.problem]);
     }
-    haptics.vibrate('success');
+    haptics.playVibration('success');
     navigation.replace('Exit', { visitId: lookup.visit.id });
     return undefined;
   }

@@ -26,9 +26,9 @@ import { usePassForm } from './usePassForm';
 type AdmissionFailure = 'storage_failed' | AdmissionProblem;
 
 export interface PassDecision {
-  admit(): Promise<void>;
+  admitEntry(): Promise<void>;
   /** Rejects when storage fails. */
-  deny(denial: GuardDenial): Promise<void>;
+  denyEntry(denial: GuardDenial): Promise<void>;
   /** What the guard must supply before Admit. */
   disabledReason?: string;
   /** Why the last Admit recorded nothing, although the pass is valid. */
@@ -85,7 +85,7 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
       showMessage({ description: visitorName, title: t('admission.notAdmitted'), tone: 'danger' });
     }
     if (nextFailure === 'storage_failed' || !isScanRejection(nextFailure)) {
-      device.haptics.vibrate('error');
+      device.haptics.playVibration('error');
       setFailure(nextFailure);
     }
     if (nextFailure === 'watchlist_match') {
@@ -93,9 +93,9 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
     }
   }
 
-  const admit = form.handleSubmit(async (values) => {
+  const admitEntry = form.handleSubmit(async (values) => {
     const admission = await scan
-      .admit({ ...parseVehicleValues(values), photoKey, watchlistNote })
+      .admitEntry({ ...parseVehicleValues(values), photoKey, watchlistNote })
       .catch(() => ({ outcome: 'rejected', problem: 'storage_failed' }) as const);
     if (admission?.outcome === 'admitted') {
       removeDraft();
@@ -105,16 +105,16 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
     }
   });
 
-  async function deny(denial: GuardDenial): Promise<void> {
-    if (await scan.deny({ ...denial, ...parseVehicleValues(form.getValues()), photoKey })) {
+  async function denyEntry(denial: GuardDenial): Promise<void> {
+    if (await scan.denyEntry({ ...denial, ...parseVehicleValues(form.getValues()), photoKey })) {
       removeDraft();
       returnToDashboard({ description: visitorName, title: t('admission.denied'), tone: 'info' });
     }
   }
 
   return {
-    admit,
-    deny,
+    admitEntry,
+    denyEntry,
     disabledReason: getDisabledReason(),
     failureMessage: failure && t(`admission.${FAILURE_MESSAGE_KEYS[failure] ?? 'refused'}`),
     form,

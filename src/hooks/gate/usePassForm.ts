@@ -36,14 +36,14 @@ export function usePassForm(passId: string | undefined): PassForm {
       return;
     }
     discardStalePassDrafts(runtime);
-    const savedDraft = draft.read();
+    const savedDraft = draft.readDraft();
     if (savedDraft) {
       const { savedAt, ...values } = savedDraft.values;
       reset({ ...values, photoKeys: [...savedDraft.photoKeys] });
     }
     stopSaving.current = subscribe({
       callback: ({ values: { photoKeys, ...values } }) =>
-        draft.save({ ...values, savedAt: runtime.clock.getNowMs() }, photoKeys),
+        draft.saveValues({ ...values, savedAt: runtime.clock.getNowMs() }, photoKeys),
       formState: { values: true },
     });
     return stopSaving.current;
@@ -51,7 +51,7 @@ export function usePassForm(passId: string | undefined): PassForm {
 
   function removeDraft(): void {
     stopSaving.current?.();
-    draft.remove();
+    draft.clearDraft();
   }
 
   return { form, removeDraft };

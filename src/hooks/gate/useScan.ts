@@ -23,14 +23,14 @@ export function useScan(code: string): ScanState & { scan: Scan } {
   const state = useSyncExternalStore(scan.subscribe, scan.getState);
   const vibrationPattern = VIBRATION_PATTERNS[state.result.status];
 
-  useEffect(() => scan.start(), [scan]);
+  useEffect(() => scan.startChecks(), [scan]);
 
   // The previous visitor's "admitted" message would cover the result banner.
   useEffect(() => showMessage(null), [scan, showMessage]);
 
   useEffect(() => {
     if (vibrationPattern) {
-      runtime.device.haptics.vibrate(vibrationPattern);
+      runtime.device.haptics.playVibration(vibrationPattern);
     }
   }, [runtime, vibrationPattern]);
 

@@ -15,7 +15,7 @@ interface HandoverValues {
 
 export interface HandoverForm {
   control: Control<HandoverValues>;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
 }
 
 /** Queues the note, if there is one, and then calls `onSaved`. */
@@ -24,11 +24,15 @@ export function useHandoverForm(onSaved: () => Promise<void>): HandoverForm {
   const runtime = useRuntime();
   const draft = useDraft<HandoverValues>(DRAFT_KEY);
   const { control, handleSubmit, setError, setValue, subscribe } = useForm<HandoverValues>({
-    defaultValues: draft.read()?.values ?? { note: '' },
+    defaultValues: draft.readDraft()?.values ?? { note: '' },
   });
 
   useEffect(
-    () => subscribe({ callback: ({ values }) => draft.save(values), formState: { values: true } }),
+    () =>
+      subscribe({
+        callback: ({ values }) => draft.saveValues(values),
+        formState: { values: true },
+      }),
     [draft, subscribe],
   );
 
@@ -43,9 +47,9 @@ export function useHandoverForm(onSaved: () => Promise<void>): HandoverForm {
     }
     // The outbox owns the note now; a second attempt to sign out must not queue it again.
     setValue('note', '');
-    draft.remove();
+    draft.clearDraft();
     await onSaved();
   }
 
-  return { control, submit: () => handleSubmit(saveNote)() };
+  return { control, submitForm: () => handleSubmit(saveNote)() };
 }

@@ -15,7 +15,7 @@ const SEARCH_DEBOUNCE_MS = 300;
 interface HistoryEvents {
   events: AccessEvent[];
   loadNextPage: () => void;
-  retry: () => void;
+  retryLoading: () => void;
   status: 'offline' | PagingStatus;
 }
 
@@ -36,10 +36,10 @@ export function useHistoryEvents(criteria: HistoryCriteria): HistoryEvents {
   const delayMs = criteria.searchText ? SEARCH_DEBOUNCE_MS : 0;
 
   useEffect(() => {
-    const timer = isOffline ? undefined : setTimeout(() => void pager.resume(), delayMs);
+    const timer = isOffline ? undefined : setTimeout(() => void pager.resumeLoading(), delayMs);
     return () => {
       clearTimeout(timer);
-      pager.pause();
+      pager.pauseLoading();
     };
   }, [delayMs, isOffline, pager]);
 
@@ -55,7 +55,7 @@ export function useHistoryEvents(criteria: HistoryCriteria): HistoryEvents {
         void pager.loadNextPage();
       }
     },
-    retry: () => void pager.resume(),
+    retryLoading: () => void pager.resumeLoading(),
     status: isOffline ? 'offline' : pages.status,
   };
 }

@@ -16,7 +16,7 @@ interface GpsPositionOptions {
 }
 
 export interface GpsPosition {
-  locate: () => void;
+  requestPosition: () => void;
   state: GpsState;
 }
 
@@ -41,16 +41,16 @@ export function useGpsPosition({ hasInitialPosition, onLocated }: GpsPositionOpt
     [location, onLocated],
   );
 
-  const locate = useCallback(
-    () => void permissions.request('location').then(readPosition),
+  const requestPosition = useCallback(
+    () => void permissions.requestPermission('location').then(readPosition),
     [permissions, readPosition],
   );
 
   useEffect(() => {
     if (!hasInitialPosition) {
-      locate();
+      requestPosition();
     }
-  }, [hasInitialPosition, locate]);
+  }, [hasInitialPosition, requestPosition]);
 
   // The guard may return from the phone's settings with the permission granted.
   const lacksPermission = state === 'denied' || state === 'requestable';
@@ -65,5 +65,5 @@ export function useGpsPosition({ hasInitialPosition, onLocated }: GpsPositionOpt
     });
   }, [appState, lacksPermission, permissions, readPosition]);
 
-  return { locate, state };
+  return { requestPosition, state };
 }

@@ -8,11 +8,11 @@ import { useDraft, useStoreSelector } from '@/hooks/app';
 const INCIDENT_DRAFT_KEY = 'incident';
 
 interface IncidentDraft {
-  discard(): void;
-  read(): IncidentValues | undefined;
-  remove(): void;
+  discardDraft(): void;
+  readDraft(): IncidentValues | undefined;
+  clearDraft(): void;
   /** Removes the draft when `values` holds no input. */
-  save(values: IncidentValues): void;
+  saveValues(values: IncidentValues): void;
 }
 
 export function useIncidentDraft(): IncidentDraft {
@@ -20,16 +20,16 @@ export function useIncidentDraft(): IncidentDraft {
   return useMemo(
     () => ({
       ...draft,
-      read() {
-        const savedDraft = draft.read();
+      readDraft() {
+        const savedDraft = draft.readDraft();
         return savedDraft && { ...savedDraft.values, photoKeys: savedDraft.photoKeys };
       },
-      save(values) {
+      saveValues(values) {
         const { photoKeys, ...otherValues } = values;
         if (hasIncidentInput(values)) {
-          draft.save(otherValues, photoKeys);
+          draft.saveValues(otherValues, photoKeys);
         } else {
-          draft.remove();
+          draft.clearDraft();
         }
       },
     }),

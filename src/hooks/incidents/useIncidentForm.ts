@@ -23,12 +23,12 @@ import { useIncidentDraft } from './useIncidentDraft';
 
 interface IncidentForm {
   control: Control<IncidentValues>;
-  discard: () => void;
+  discardForm: () => void;
   gps: GpsPosition;
   hasErrors: boolean;
   hasStorageFailed: boolean;
   isDraftRestored: boolean;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
 }
 
 function createReport(values: IncidentValues): IncidentReport {
@@ -54,7 +54,7 @@ export function useIncidentForm(onFinished: () => void): IncidentForm {
   const runtime = useRuntime();
   const showMessage = useFloatingMessage();
   const draft = useIncidentDraft();
-  const [restoredValues] = useState(draft.read);
+  const [restoredValues] = useState(draft.readDraft);
   const [hasStorageFailed, setHasStorageFailed] = useState(false);
   // The screen outlives a save by its exit animation. A press or a GPS fix in that time must not
   // report the incident again or recreate its draft.
@@ -69,7 +69,7 @@ export function useIncidentForm(onFinished: () => void): IncidentForm {
   useEffect(
     () =>
       subscribe({
-        callback: ({ values }) => isEditableRef.current && draft.save(values),
+        callback: ({ values }) => isEditableRef.current && draft.saveValues(values),
         formState: { values: true },
       }),
     [draft, subscribe],
@@ -83,12 +83,12 @@ export function useIncidentForm(onFinished: () => void): IncidentForm {
     isEditableRef.current = false;
     setHasStorageFailed(false);
     // Removed first, so that one write replaces the draft with the outbox item.
-    draft.remove();
+    draft.clearDraft();
     try {
       await reportIncident(runtime, report);
     } catch {
       isEditableRef.current = true;
-      draft.save(getValues());
+      draft.saveValues(getValues());
       setHasStorageFailed(true);
       return;
     }
@@ -100,10 +100,10 @@ export function useIncidentForm(onFinished: () => void): IncidentForm {
 
   return {
     control,
-    discard() {
+    discardForm() {
       if (isEditableRef.current) {
         isEditableRef.current = false;
-        draft.discard();
+        draft.discardDraft();
         showMessage({ title: t('draft.discarded'), tone: 'info' });
         onFinished();
       }
@@ -112,6 +112,6 @@ export function useIncidentForm(onFinished: () => void): IncidentForm {
     hasErrors: Object.keys(formState.errors).length > 0,
     hasStorageFailed,
     isDraftRestored: restoredValues !== undefined,
-    submit: () => handleSubmit(saveIncident)(),
+    submitForm: () => handleSubmit(saveIncident)(),
   };
 }

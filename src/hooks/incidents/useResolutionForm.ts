@@ -27,16 +27,19 @@ export function useResolutionForm(incident: Incident): ResolutionForm {
   const draft = useDraft<ResolutionValues>(`incidentResolution:${incident.id}`);
   const isResolved = incident.resolutionNote !== undefined;
   const { control, subscribe } = useForm<ResolutionValues>({
-    defaultValues: draft.read()?.values ?? { note: '' },
+    defaultValues: draft.readDraft()?.values ?? { note: '' },
   });
   const note = useWatch({ control, name: 'note' }).trim();
 
   useEffect(() => {
     if (isResolved) {
-      draft.remove();
+      draft.clearDraft();
       return;
     }
-    return subscribe({ callback: ({ values }) => draft.save(values), formState: { values: true } });
+    return subscribe({
+      callback: ({ values }) => draft.saveValues(values),
+      formState: { values: true },
+    });
   }, [draft, isResolved, subscribe]);
 
   function getNoteProblem(): string | undefined {

@@ -11,7 +11,7 @@ const ALARM_INTERVAL_MS = 6000;
 interface AlarmVibration {
   isVibrating: boolean;
   /** Silences the current alerts. A later alert vibrates again. */
-  silence(): void;
+  silenceAlarm(): void;
 }
 
 /** Vibrates while any of `alerts` is not silenced, except during the user's own emergency. */
@@ -25,10 +25,10 @@ export function useAlarmVibration(alerts: PanicAlert[]): AlarmVibration {
     if (!isVibrating) {
       return undefined;
     }
-    haptics.vibrate('alarm');
-    const timer = setInterval(() => haptics.vibrate('alarm'), ALARM_INTERVAL_MS);
+    haptics.playVibration('alarm');
+    const timer = setInterval(() => haptics.playVibration('alarm'), ALARM_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [haptics, isVibrating]);
 
-  return { isVibrating, silence: () => setSilencedIds(alerts.map(({ id }) => id)) };
+  return { isVibrating, silenceAlarm: () => setSilencedIds(alerts.map(({ id }) => id)) };
 }

@@ -10,7 +10,7 @@ interface PhotoAccess {
   photo: PhotoResult | { state: 'loading' };
   /** Reports that the bytes of the photo could not be decoded. */
   reportImageError: () => void;
-  retry: () => void;
+  retryLoading: () => void;
 }
 
 /** Loads the photo, and tries again on every change of connectivity until it has it. */
@@ -40,7 +40,7 @@ export function usePhoto(photoKey: string): PhotoAccess {
     photo:
       undecodablePhotoKey === photoKey ? { state: 'failed' } : (result ?? { state: 'loading' }),
     reportImageError: () => setUndecodablePhotoKey(photoKey),
-    retry() {
+    retryLoading() {
       setLoaded(undefined);
       setUndecodablePhotoKey(undefined);
       setAttemptCount((count) => count + 1);

@@ -31,7 +31,7 @@ export function useBiometricUnlock(): BiometricUnlock {
   const showPrompt = useCallback(async (): Promise<void> => {
     hasPromptedRef.current = true;
     setPromptState('open');
-    const outcome = await device.biometrics.authenticate({
+    const outcome = await device.biometrics.authenticateUser({
       cancelLabel: t('common:actions.cancel'),
       fallbackLabel: t('lock.usePasscode'),
       promptMessage: t('lock.biometricPrompt'),

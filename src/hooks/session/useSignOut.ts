@@ -12,7 +12,7 @@ import { signOut, syncAndSignOut } from '@/sync/session/signOut';
 export interface SignOutFlow {
   /** Visible while unsynced actions have stopped the sign-out and the user has not decided. */
   blockedSheet: ConfirmSheetProps;
-  start(): Promise<void>;
+  startSignOut(): Promise<void>;
 }
 
 export function useSignOut(): SignOutFlow {
@@ -52,6 +52,6 @@ export function useSignOut(): SignOutFlow {
         ? t('signOut.blockedTitle', { count: unsyncedCount })
         : t('signOut.allSyncedTitle'),
     },
-    start: () => syncAndSignOut(runtime).then(showOutcome),
+    startSignOut: () => syncAndSignOut(runtime).then(showOutcome),
   };
 }

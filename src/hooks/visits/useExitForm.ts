@@ -20,7 +20,7 @@ interface ExitValues {
 interface ExitForm {
   control: Control<ExitValues>;
   exitEvent: AccessEvent | undefined;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   /** Undefined when the visit has exited or is unknown. */
   visit: undefined | Visit;
 }
@@ -37,14 +37,14 @@ export function useExitForm(visitId: string, onExited: () => void): ExitForm {
   const visit = submittedVisit ?? insideVisit;
 
   const draft = useDraft<ExitValues & { visitId: string }>('exit');
-  const draftValues = draft.read()?.values;
+  const draftValues = draft.readDraft()?.values;
   const { control, handleSubmit, subscribe } = useForm<ExitValues>({
     defaultValues: { note: draftValues?.visitId === visitId ? draftValues.note : '' },
   });
   useEffect(
     () =>
       subscribe({
-        callback: ({ values }) => draft.save({ ...values, visitId }),
+        callback: ({ values }) => draft.saveValues({ ...values, visitId }),
         formState: { values: true },
       }),
     [draft, subscribe, visitId],
@@ -65,7 +65,7 @@ export function useExitForm(visitId: string, onExited: () => void): ExitForm {
       });
       return;
     }
-    draft.remove();
+    draft.clearDraft();
     if (result.outcome === 'exited') {
       showMessage({ description: visit.visitorName, title: t('exit.logged'), tone: 'success' });
     } else {
@@ -74,5 +74,5 @@ export function useExitForm(visitId: string, onExited: () => void): ExitForm {
     onExited();
   }
 
-  return { control, exitEvent, submit: handleSubmit(saveExit), visit };
+  return { control, exitEvent, submitForm: handleSubmit(saveExit), visit };
 }

@@ -19,7 +19,7 @@ export function useHostAnswerMessages(): void {
   useEffect(() => {
     function reportAnswer({ request, walkInId }: HostAnswer): void {
       const decision = request.state === 'approved' ? 'approved' : 'declined';
-      device.haptics.vibrate(decision === 'approved' ? 'success' : 'error');
+      device.haptics.playVibration(decision === 'approved' ? 'success' : 'error');
       if (!shallowEqual(rootNavigation?.getCurrentRoute()?.params, { walkInId })) {
         showMessage({
           description: t(walkInId ? `answers.${decision}Hint` : 'answers.declinedAfterEntry'),

@@ -28,14 +28,14 @@ export interface ManualEntryForm {
 }
 
 function saveValues(draft: DraftAccess<ManualEntryValues>, values: ManualEntryValues): void {
-  draft.save(values, values.photoKey ? [values.photoKey] : []);
+  draft.saveValues(values, values.photoKey ? [values.photoKey] : []);
 }
 
 /** The Manual Entry form, restored from its draft and saved on every change. */
 export function useManualEntryForm(): ManualEntryForm {
   const draft = useDraft<ManualEntryValues>(DRAFT_KEY);
   const form = useForm<ManualEntryValues>({
-    defaultValues: { ...BLANK_VALUES, ...draft.read()?.values },
+    defaultValues: { ...BLANK_VALUES, ...draft.readDraft()?.values },
   });
   // Every field has a default value, so none is undefined.
   const values = useWatch({ control: form.control }) as ManualEntryValues;
@@ -46,7 +46,7 @@ export function useManualEntryForm(): ManualEntryForm {
 
   useEffect(() => {
     if (isBlank || isReleasedRef.current) {
-      draft.remove();
+      draft.clearDraft();
     } else {
       saveValues(draft, values);
     }
@@ -54,7 +54,7 @@ export function useManualEntryForm(): ManualEntryForm {
 
   const clearForm = useCallback(
     (newValues?: Partial<ManualEntryValues>) => {
-      draft.discard();
+      draft.discardDraft();
       reset({ ...BLANK_VALUES, ...newValues });
     },
     [draft, reset],
@@ -62,7 +62,7 @@ export function useManualEntryForm(): ManualEntryForm {
 
   function releaseDraft(): void {
     isReleasedRef.current = true;
-    draft.remove();
+    draft.clearDraft();
   }
 
   function restoreDraft(): void {

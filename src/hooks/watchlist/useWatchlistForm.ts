@@ -22,7 +22,7 @@ const EMPTY_VALUES: WatchlistValues = { kind: 'name', reason: '', value: '' };
 interface WatchlistForm {
   control: Control<WatchlistValues>;
   failure: ErrorClass | null;
-  submit: () => Promise<void>;
+  submitForm: () => Promise<void>;
   validateReason: (reason: string) => string | true;
   validateValue: (value: string, values: WatchlistValues) => string | true;
 }
@@ -36,7 +36,7 @@ export function useWatchlistForm(onAdded: () => void): WatchlistForm {
   // A retry of unchanged values reuses its id, so that a lost response adds no second entry.
   const entryId = useRef<null | string>(null);
   const { control, handleSubmit, subscribe } = useForm<WatchlistValues>({
-    defaultValues: draft.read()?.values ?? EMPTY_VALUES,
+    defaultValues: draft.readDraft()?.values ?? EMPTY_VALUES,
   });
 
   useEffect(
@@ -44,7 +44,7 @@ export function useWatchlistForm(onAdded: () => void): WatchlistForm {
       subscribe({
         callback: ({ values }) => {
           entryId.current = null;
-          draft.save(values);
+          draft.saveValues(values);
         },
         formState: { values: true },
       }),
@@ -59,7 +59,7 @@ export function useWatchlistForm(onAdded: () => void): WatchlistForm {
     const errorClass = await addWatchlistEntry(runtime, request);
     setFailure(errorClass);
     if (!errorClass) {
-      draft.remove();
+      draft.clearDraft();
       showMessage({ description: value, title: t('add.added'), tone: 'success' });
       onAdded();
     }
@@ -68,7 +68,7 @@ export function useWatchlistForm(onAdded: () => void): WatchlistForm {
   return {
     control,
     failure,
-    submit: handleSubmit(saveEntry),
+    submitForm: handleSubmit(saveEntry),
     validateReason(reason) {
       const { length } = reason.trim();
       if (length > MAX_NOTE_LENGTH) {

@@ -94,12 +94,12 @@ export function CameraScanner({
         />
       )}
       <BottomSheet
-        footer={<CodeActions onOpenExpected={onOpenExpected} onSubmit={codeForm.submit} />}
+        footer={<CodeActions onOpenExpected={onOpenExpected} onSubmit={codeForm.submitForm} />}
         isVisible={codeForm.isSheetVisible}
         onClose={codeForm.closeSheet}
         title={t('scanner.typeCode')}
       >
-        <CodeField autoFocus control={codeForm.control} onSubmit={codeForm.submit} />
+        <CodeField autoFocus control={codeForm.control} onSubmit={codeForm.submitForm} />
         <OfflineCodeNotice isEntry={isEntry} />
       </BottomSheet>
     </StackScreen>

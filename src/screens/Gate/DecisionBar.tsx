@@ -17,7 +17,7 @@ interface DecisionBarProps {
 export function DecisionBar({ canDecide, decision }: DecisionBarProps): ReactElement {
   const { t } = useTranslation('gate');
   const [isDenySheetVisible, setIsDenySheetVisible] = useState(false);
-  const { admit, deny, disabledReason, failureMessage } = decision;
+  const { admitEntry, denyEntry, disabledReason, failureMessage } = decision;
 
   return (
     <>
@@ -35,14 +35,14 @@ export function DecisionBar({ canDecide, decision }: DecisionBarProps): ReactEle
           icon={LogIn}
           isDisabled={!canDecide || disabledReason !== undefined}
           label={t('actions.admit')}
-          onPress={admit}
+          onPress={admitEntry}
         />
       </ActionBar>
       <DenySheet
         isVisible={isDenySheetVisible}
         onClose={() => setIsDenySheetVisible(false)}
         onDeny={async (denial) => {
-          await deny(denial);
+          await denyEntry(denial);
           setIsDenySheetVisible(false);
         }}
       />

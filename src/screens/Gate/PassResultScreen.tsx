@@ -37,7 +37,10 @@ export function PassResultScreen({
     <StackScreen
       footer={
         isRed ? (
-          <RefusalBar onRetry={status === 'unverified' ? scan.retry : undefined} pass={pass} />
+          <RefusalBar
+            onRetry={status === 'unverified' ? scan.retryValidation : undefined}
+            pass={pass}
+          />
         ) : (
           <DecisionBar canDecide={isAdmissible(result) && phase === 'open'} decision={decision} />
         )

@@ -33,8 +33,8 @@ export function TypedCodeScanner({
         <>
           <Divider />
           <View style={styles.form}>
-            <CodeField control={codeForm.control} onSubmit={codeForm.submit} />
-            <CodeActions onOpenExpected={onOpenExpected} onSubmit={codeForm.submit} />
+            <CodeField control={codeForm.control} onSubmit={codeForm.submitForm} />
+            <CodeActions onOpenExpected={onOpenExpected} onSubmit={codeForm.submitForm} />
           </View>
         </>
       }

@@ -30,7 +30,7 @@ export function HistoryScreen({ navigation, route }: TabRouteProps<'History'>): 
     route.params,
     nowMs,
   );
-  const { events, loadNextPage, retry, status } = useHistoryEvents(criteria);
+  const { events, loadNextPage, retryLoading, status } = useHistoryEvents(criteria);
   const sendStates = useStoreSelector(selectEventSendStates);
   const listRef = useRef<AccessEventListRef>(null);
   const openEvent = useCallback(
@@ -61,7 +61,7 @@ export function HistoryScreen({ navigation, route }: TabRouteProps<'History'>): 
       )}
       {status === 'failed' && events.length > 0 && (
         <Notice
-          action={{ label: t('common:actions.retry'), onPress: retry }}
+          action={{ label: t('common:actions.retry'), onPress: retryLoading }}
           message={t('list.failedPartial')}
           title={t('list.failedTitle')}
           tone="danger"
@@ -83,7 +83,7 @@ export function HistoryScreen({ navigation, route }: TabRouteProps<'History'>): 
           <EmptyHistory
             hasFilters={hasActiveFilters(filters)}
             onClearFilters={clearFilters}
-            onRetry={retry}
+            onRetry={retryLoading}
             status={status}
           />
         </ScrollView>

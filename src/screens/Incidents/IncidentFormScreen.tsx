@@ -20,7 +20,7 @@ import { MAX_INCIDENT_PHOTOS } from '@domain';
 
 export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm'>): ReactElement {
   const { t } = useTranslation('incidents');
-  const { control, discard, gps, hasErrors, hasStorageFailed, isDraftRestored, submit } =
+  const { control, discardForm, gps, hasErrors, hasStorageFailed, isDraftRestored, submitForm } =
     useIncidentForm(() => navigation.isFocused() && navigation.goBack());
   const { field: photos } = useController({ control, name: 'photoKeys' });
   const coordinates = useWatch({ control, name: 'coordinates' });
@@ -43,7 +43,7 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
             />
           )}
           <ActionBar reason={hasErrors ? t('form.hasErrors') : offlineText}>
-            <Button label={t('form.save')} onPress={submit} />
+            <Button label={t('form.save')} onPress={submitForm} />
           </ActionBar>
         </>
       }
@@ -58,7 +58,7 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
         gpsStatus={
           <GpsStatusRow
             coordinates={coordinates}
-            onLocate={gps.locate}
+            onLocate={gps.requestPosition}
             onOpenSettings={openSettings}
             state={gps.state}
           />
@@ -83,7 +83,7 @@ export function IncidentFormScreen({ navigation }: StackRouteProps<'IncidentForm
         onClose={() => setIsConfirmingDiscard(false)}
         onConfirm={() => {
           setIsConfirmingDiscard(false);
-          discard();
+          discardForm();
         }}
         title={t('draft.discardTitle')}
       />

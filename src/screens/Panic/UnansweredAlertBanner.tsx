@@ -18,7 +18,7 @@ export function UnansweredAlertBanner(): ReactElement | null {
   const alerts = useStoreSelector(selectUnansweredAlerts);
   const isLocked = useStoreSelector(selectSessionPhase) !== 'active';
   const isOffline = useStoreSelector(selectIsOffline);
-  const { isVibrating, silence } = useAlarmVibration(alerts);
+  const { isVibrating, silenceAlarm } = useAlarmVibration(alerts);
   const [newestAlert] = alerts;
 
   if (!newestAlert) {
@@ -46,7 +46,7 @@ export function UnansweredAlertBanner(): ReactElement | null {
           <IconButton
             icon={VibrateOff}
             label={t('banner.silence')}
-            onPress={silence}
+            onPress={silenceAlarm}
             tone="onFill"
           />
         )

@@ -15,11 +15,11 @@ interface PhotoThumbnailProps {
 /** Opens the viewer, which also explains a photo that is not available. */
 export function PhotoThumbnail({ photoKey, size }: PhotoThumbnailProps): ReactElement {
   const navigation = useNavigation<AppNavigation>();
-  const { photo, reportImageError, retry } = usePhoto(photoKey);
+  const { photo, reportImageError, retryLoading } = usePhoto(photoKey);
 
   function handlePress(): void {
     if (photo.state === 'failed' || photo.state === 'not_uploaded') {
-      retry();
+      retryLoading();
     }
     if (photo.state !== 'failed') {
       navigation.navigate('PhotoViewer', { photoKey });

@@ -19,9 +19,9 @@ export function PhotoViewerScreen({
   route,
 }: StackRouteProps<'PhotoViewer'>): ReactElement {
   const { t } = useTranslation(['photos', 'common']);
-  const { photo, reportImageError, retry } = usePhoto(route.params.photoKey);
+  const { photo, reportImageError, retryLoading } = usePhoto(route.params.photoKey);
   const [isZoomed, setIsZoomed] = useState(false);
-  const retryAction = { label: t('common:actions.retry'), onPress: retry };
+  const retryAction = { label: t('common:actions.retry'), onPress: retryLoading };
   const footer = photo.state === 'ready' && (
     <ActionBar>
       <Button

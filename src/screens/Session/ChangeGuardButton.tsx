@@ -10,14 +10,14 @@ import { useSignOut } from '@/hooks/session';
 /** Signs out from the lock screen, so it shows counts only and no site data. */
 export function ChangeGuardButton({ displayName }: { displayName: string }): ReactElement {
   const { t } = useTranslation('session');
-  const { blockedSheet, start } = useSignOut();
+  const { blockedSheet, startSignOut } = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
 
   const changeSheet = {
     confirmLabel: t('signOut.action'),
     isVisible: isConfirming,
     message: t('signOut.changeMessage', { name: displayName }),
-    onConfirm: start,
+    onConfirm: startSignOut,
     title: t('signOut.changeTitle'),
   };
 

@@ -20,7 +20,7 @@ export function SignOutScreen({ navigation }: StackRouteProps<'SignOut'>): React
   const figures = useStoreSelector(selectShiftFigures);
   const ownNote = useStoreSelector(selectOwnHandoverNote);
   const signOut = useSignOut();
-  const { control, submit } = useHandoverForm(signOut.start);
+  const { control, submitForm } = useHandoverForm(signOut.startSignOut);
 
   if (!user) {
     return null;
@@ -32,7 +32,7 @@ export function SignOutScreen({ navigation }: StackRouteProps<'SignOut'>): React
   });
   const footer = (
     <ActionBar>
-      <Button icon={LogOut} label={t('session:signOut.action')} onPress={submit} />
+      <Button icon={LogOut} label={t('session:signOut.action')} onPress={submitForm} />
     </ActionBar>
   );
 

@@ -17,7 +17,7 @@ import { getEntryEventId, isOverstay } from '@domain';
 export function ExitScreen({ navigation, route }: StackRouteProps<'Exit'>): ReactElement {
   const { visitId } = route.params;
   const { t } = useTranslation('visits');
-  const { control, exitEvent, submit, visit } = useExitForm(visitId, () =>
+  const { control, exitEvent, submitForm, visit } = useExitForm(visitId, () =>
     navigation.popTo('Tabs', { screen: 'Dashboard' }),
   );
   const sendState = useStoreSelector(selectEventSendStates).get(getEntryEventId(visitId));
@@ -50,7 +50,7 @@ export function ExitScreen({ navigation, route }: StackRouteProps<'Exit'>): Reac
     <StackScreen
       footer={
         <ActionBar>
-          <Button icon={LogOut} label={t('exit.confirm')} onPress={submit} />
+          <Button icon={LogOut} label={t('exit.confirm')} onPress={submitForm} />
         </ActionBar>
       }
       onBack={navigation.goBack}

@@ -16,7 +16,7 @@ interface AddEntrySheetProps {
 /** Closing it keeps the input in a draft. */
 export function AddEntrySheet({ isOffline, onClose }: AddEntrySheetProps): ReactElement {
   const { t } = useTranslation(['watchlist', 'common']);
-  const { control, failure, submit, validateReason, validateValue } = useWatchlistForm(onClose);
+  const { control, failure, submitForm, validateReason, validateValue } = useWatchlistForm(onClose);
   const { field: kindField } = useController({ control, name: 'kind', rules: { deps: 'value' } });
   const kind = kindField.value;
 
@@ -26,7 +26,7 @@ export function AddEntrySheet({ isOffline, onClose }: AddEntrySheetProps): React
         <>
           {isOffline && <WatchlistOfflineNotice />}
           {!isOffline && failure && <Notice message={t(`failures.${failure}`)} tone="danger" />}
-          <Button isDisabled={isOffline} label={t('add.submit')} onPress={submit} />
+          <Button isDisabled={isOffline} label={t('add.submit')} onPress={submitForm} />
         </>
       }
       isVisible

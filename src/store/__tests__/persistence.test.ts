@@ -58,7 +58,7 @@ describe('reading', () => {
 
   test('a corrupt value rejects and overwrites nothing', async () => {
     const phone = await openSignedInStore();
-    await phone.storage.corrupt('state:outbox#0');
+    await phone.storage.corruptValue('state:outbox#0');
     const entries = await phone.getStoredEntries();
 
     await expect(phone.reopenStore()).rejects.toThrow();
@@ -197,7 +197,7 @@ describe('after the session ends', () => {
     phone.store.dispatch(updatePreferences({ appearance: 'light' }));
     phone.store.dispatch(endSession());
 
-    await phone.persistence.erase();
+    await phone.persistence.eraseData();
     await phone.persistence.flushAll();
 
     expect(await phone.getStoredEntries()).toEqual({

@@ -6,9 +6,9 @@ const THROTTLE_MS = 250;
 
 export interface ValueWriter {
   /** Writes now. Rejects when the write fails; the next write then includes its values. */
-  flush(): Promise<void>;
+  flushChanges(): Promise<void>;
   /** Writes within THROTTLE_MS. */
-  schedule(): void;
+  scheduleWrite(): void;
   /** Declares what storage holds, once the writes in progress have ended. */
   setStoredValues(values: StoredValues): Promise<void>;
 }
@@ -32,7 +32,7 @@ export function createValueWriter(
     }
   }
 
-  function flush(): Promise<void> {
+  function flushChanges(): Promise<void> {
     const write = lastWrite.then(writeChangedValues);
     lastWrite = write.catch(() => undefined);
     return write;
@@ -45,14 +45,14 @@ export function createValueWriter(
     storage: {
       getItem: () => Promise.resolve(null),
       removeItem: () => Promise.resolve(),
-      setItem: () => flush().catch(() => undefined),
+      setItem: () => flushChanges().catch(() => undefined),
     },
     throttle: THROTTLE_MS,
   });
 
   return {
-    flush,
-    schedule: () => persistoid.update({ change: {} }),
+    flushChanges,
+    scheduleWrite: () => persistoid.update({ change: {} }),
     async setStoredValues(values) {
       await lastWrite;
       storedValues = values;

@@ -15,12 +15,12 @@ import { getPassValues, getRecordValues, restoreState } from './storedFormat';
 export interface Persistence {
   cipher: Cipher;
   /** Deletes the stored state, the photos and the key. Call it when there is no session. */
-  erase(): Promise<void>;
+  eraseData(): Promise<void>;
   /** Writes every change now, and ignores a failure. */
   flushAll(): Promise<void>;
   /** Resolves when the outbox, drafts and session are on disk. Rejects when the write fails. */
   flushRecords(): Promise<void>;
-  stop(): void;
+  stopWriting(): void;
 }
 
 /** Reads everything before the store exists, so that a failed read rejects and overwrites nothing. */
@@ -51,16 +51,16 @@ export async function openPersistedStore(
 
   const persistence: Persistence = {
     cipher,
-    async erase() {
+    async eraseData() {
       await Promise.all([recordWriter.setStoredValues({}), passWriter.setStoredValues({})]);
       await eraseStoredData(device);
       await cipher.deleteKey();
     },
     async flushAll() {
-      await Promise.allSettled(writers.map((writer) => writer.flush()));
+      await Promise.allSettled(writers.map((writer) => writer.flushChanges()));
     },
-    flushRecords: recordWriter.flush,
-    stop: store.subscribe(() => writers.forEach((writer) => writer.schedule())),
+    flushRecords: recordWriter.flushChanges,
+    stopWriting: store.subscribe(() => writers.forEach((writer) => writer.scheduleWrite())),
   };
   return { persistence, store };
 }

@@ -18,8 +18,8 @@ test('retries a panic alert every 10 seconds, without a backoff', async () => {
     kind: 'panic',
     payload: { id: 'alert-1' },
   });
-  outbox.hold([item]);
-  outbox.release([item]);
+  outbox.holdItems([item]);
+  outbox.releaseItems([item]);
 
   const attemptCounts = [];
   for (const elapsedMs of [9999, 1, 9999, 1]) {

@@ -20,7 +20,7 @@ function startQueue(getAttemptResult) {
     onError: () => (item.attempts += 1),
     stallTimeoutMs: 2000,
   });
-  queue.resume();
+  queue.sendNextItem();
   return { attemptTimesMs, queue };
 }
 
@@ -39,7 +39,7 @@ test('retryNow skips the retry delay', async () => {
   const { attemptTimesMs, queue } = startQueue(failAttempt);
   await jest.advanceTimersByTimeAsync(500);
 
-  queue.retryNow();
+  queue.skipRetryDelays();
 
   expect(attemptTimesMs).toEqual([0, 500]);
 });
@@ -48,7 +48,7 @@ test('retryNow does not duplicate a recent attempt', async () => {
   const { attemptTimesMs, queue } = startQueue(stallAttempt);
   await jest.advanceTimersByTimeAsync(500);
 
-  queue.retryNow();
+  queue.skipRetryDelays();
 
   expect(attemptTimesMs).toEqual([0]);
 });
@@ -57,7 +57,7 @@ test('retryNow abandons a stalled attempt', async () => {
   const { attemptTimesMs, queue } = startQueue(stallAttempt);
   await jest.advanceTimersByTimeAsync(3000);
 
-  queue.retryNow();
+  queue.skipRetryDelays();
 
   expect(attemptTimesMs).toEqual([0, 3000]);
 });
@@ -67,7 +67,7 @@ test('an attempt that fails after retryNow is repeated without a delay', async (
     () => new Promise((resolve) => setTimeout(resolve, 100, 'transient')),
   );
 
-  queue.retryNow();
+  queue.skipRetryDelays();
   await jest.advanceTimersByTimeAsync(1000);
 
   expect(attemptTimesMs).toEqual([0, 100]);
@@ -76,7 +76,7 @@ test('an attempt that fails after retryNow is repeated without a delay', async (
 test('a stopped queue makes no further attempt', async () => {
   const { attemptTimesMs, queue } = startQueue(failAttempt);
 
-  queue.stop();
+  queue.stopSending();
   await jest.advanceTimersByTimeAsync(15_000);
 
   expect(attemptTimesMs).toEqual([0]);

@@ -31,18 +31,18 @@ export interface ScanState {
 /** One code, from its validation to its visit or its denied event. */
 export interface Scan {
   /** Resolves to null when the result no longer allows entry. Rejects when storage fails. */
-  admit(details: AdmissionDetails): Promise<AdmissionOutcome | null>;
+  admitEntry(details: AdmissionDetails): Promise<AdmissionOutcome | null>;
   /** Resolves to false when the result no longer allows a decision. Rejects when storage fails. */
-  deny(details: DenialDetails): Promise<boolean>;
+  denyEntry(details: DenialDetails): Promise<boolean>;
   getState(): ScanState;
   /** The id of the one visit or denied event, so that a repeated write is deduplicated. */
   recordId: string;
   /** Stores the denied event of a rejection, unless it is stored already. Never rejects. */
   recordRejection(): Promise<void>;
   /** Validates the code again after an `unverified` result. */
-  retry(): void;
+  retryValidation(): void;
   /** Returns the function to call when the guard leaves. */
-  start(): Unsubscribe;
+  startChecks(): Unsubscribe;
   subscribe(listener: () => void): Unsubscribe;
 }
 
@@ -122,7 +122,7 @@ export function createScan(services: Services, text: string): Scan {
     refreshResult();
   }
 
-  async function admit(details: AdmissionDetails): Promise<AdmissionOutcome | null> {
+  async function admitEntry(details: AdmissionDetails): Promise<AdmissionOutcome | null> {
     const result = beginDecision();
     if (!result || !code) {
       return null;
@@ -143,7 +143,7 @@ export function createScan(services: Services, text: string): Scan {
     }
   }
 
-  async function deny(details: DenialDetails): Promise<boolean> {
+  async function denyEntry(details: DenialDetails): Promise<boolean> {
     if (!beginDecision()) {
       return false;
     }
@@ -157,7 +157,7 @@ export function createScan(services: Services, text: string): Scan {
     return true;
   }
 
-  function start(): Unsubscribe {
+  function startChecks(): Unsubscribe {
     const expiryTimer = setInterval(refreshResult, EXPIRY_CHECK_INTERVAL_MS);
     const subscriptions = [
       store.subscribe(refreshResult),
@@ -176,13 +176,13 @@ export function createScan(services: Services, text: string): Scan {
   }
 
   return {
-    admit,
-    deny,
+    admitEntry,
+    denyEntry,
     getState: () => state,
     recordId,
     recordRejection,
-    retry: () => validateCode(true),
-    start,
+    retryValidation: () => validateCode(true),
+    startChecks,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -18,7 +18,7 @@ export async function validateOnline(
   timeoutMs?: number,
 ): Promise<ValidationResult | null> {
   try {
-    const response = await server.call('validatePass', { code: canonicalCode }, timeoutMs);
+    const response = await server.callFunction('validatePass', { code: canonicalCode }, timeoutMs);
     const { openVisit, pass, rejectionReason, serverNowMs } = response;
     if (pass) {
       store.dispatch(cachePasses([pass]));

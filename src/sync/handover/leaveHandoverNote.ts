@@ -22,5 +22,5 @@ export function leaveHandoverNote({ clock, outbox, store }: Services, note: stri
     siteId,
   };
   const { createdAt, id } = payload;
-  return outbox.enqueue([createOutboxItem({ createdAt, id, kind: 'handover', payload })]);
+  return outbox.enqueueItems([createOutboxItem({ createdAt, id, kind: 'handover', payload })]);
 }

@@ -26,7 +26,7 @@ export function startReadReceipts({ server, store }: Services): Unsubscribe {
   return observeStore(store, selectReportableNoteId, (noteId) => {
     if (noteId) {
       // After a failure the note stays unreported, so the next reconnection tries again.
-      server.call('markHandoverRead', { noteId }).catch(() => undefined);
+      server.callFunction('markHandoverRead', { noteId }).catch(() => undefined);
     }
   });
 }

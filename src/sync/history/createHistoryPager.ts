@@ -18,10 +18,10 @@ export interface HistoryPager {
   getPages(): HistoryPages;
   /** Reads until HISTORY_PAGE_SIZE more events match or the range ends. Never rejects. */
   loadNextPage(): Promise<void>;
-  /** Ends the load in progress and discards its response. `resume` continues it. */
-  pause(): void;
+  /** Ends the load in progress and discards its response. `resumeLoading` continues it. */
+  pauseLoading(): void;
   /** Loads the first page, or continues a load that was paused or has failed. */
-  resume(): Promise<void>;
+  resumeLoading(): Promise<void>;
   subscribe(listener: () => void): () => void;
 }
 
@@ -76,10 +76,10 @@ export function createHistoryPager(
         await loadPage();
       }
     },
-    pause() {
+    pauseLoading() {
       activeLoad = undefined;
     },
-    async resume() {
+    async resumeLoading() {
       if (pages.status === 'loading' || pages.status === 'failed') {
         await loadPage();
       }

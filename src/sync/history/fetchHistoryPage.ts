@@ -18,7 +18,7 @@ export async function fetchHistoryPage(
     return await fetchPage(firebase, definition, cursor);
   } catch (error) {
     // The probe switches the app to offline when the server cannot be reached.
-    const serverProbe = server.probe();
+    const serverProbe = server.probeServer();
     // Reconnecting the listeners fails a query in progress with `unavailable`.
     if (getErrorCode(error) === 'unavailable' && (await serverProbe) === null) {
       return fetchPage(firebase, definition, cursor);

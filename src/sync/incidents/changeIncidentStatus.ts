@@ -16,7 +16,7 @@ export async function changeIncidentStatus(
   request: CallableRequest<'updateIncidentStatus'>,
 ): Promise<null | StatusChangeFailure> {
   try {
-    const { incident, outcome } = await server.call('updateIncidentStatus', request);
+    const { incident, outcome } = await server.callFunction('updateIncidentStatus', request);
     store.dispatch(cacheRecords({ incidents: [incident] }));
     return outcome === 'stale' ? 'stale' : null;
   } catch (error) {

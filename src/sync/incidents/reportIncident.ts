@@ -43,5 +43,5 @@ export function reportIncident(
     kind: 'incident',
     payload: incident,
   });
-  return outbox.enqueue([item, ...createPhotoItems(item, incident.photoKeys)]);
+  return outbox.enqueueItems([item, ...createPhotoItems(item, incident.photoKeys)]);
 }

@@ -26,19 +26,19 @@ export interface Outbox {
   /** Deletes the failed items of an action. */
   dismissAction(actionId: string): void;
   /** Stores `items` and lets the worker send them. On a storage failure, adds nothing and rejects. */
-  enqueue(items: OutboxItem[]): Promise<void>;
-  /** Adds `items`, or replaces those with the same ids. The worker sends none until `release`. */
-  hold(items: OutboxItem[]): void;
-  release(items: OutboxItem[]): void;
+  enqueueItems(items: OutboxItem[]): Promise<void>;
+  /** Adds `items`, or replaces those with the same ids. The worker sends none until `releaseItems`. */
+  holdItems(items: OutboxItem[]): void;
+  releaseItems(items: OutboxItem[]): void;
   /** Sends the failed items of an action again. */
   retryAction(actionId: string): void;
   /** Skips every retry delay. */
-  retryNow(): void;
-  /** Like `hold`, and resolves when `items` are on disk. On a failure, adds nothing and rejects. */
-  saveHeld(items: OutboxItem[]): Promise<void>;
-  stop(): void;
+  skipRetryDelays(): void;
+  /** Like `holdItems`, and resolves when `items` are on disk. On a failure, adds nothing and rejects. */
+  saveHeldItems(items: OutboxItem[]): Promise<void>;
+  stopSending(): void;
   /** Removes held `items` whose action did not happen. Ignores a storage failure. */
-  withdraw(items: OutboxItem[]): Promise<void>;
+  withdrawItems(items: OutboxItem[]): Promise<void>;
 }
 
 function isRecordItem({ kind }: OutboxItem): boolean {
@@ -130,32 +130,32 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
     );
   }
 
-  function hold(items: OutboxItem[]): void {
+  function holdItems(items: OutboxItem[]): void {
     items.forEach(({ id }) => heldIds.add(id));
     store.dispatch(saveOutboxItems(items));
   }
 
-  function release(items: OutboxItem[]): void {
+  function releaseItems(items: OutboxItem[]): void {
     items.forEach(({ id }) => heldIds.delete(id));
-    queues.forEach((queue) => queue.resume());
+    queues.forEach((queue) => queue.sendNextItem());
   }
 
-  function retryNow(): void {
-    queues.forEach((queue) => queue.retryNow());
+  function skipRetryDelays(): void {
+    queues.forEach((queue) => queue.skipRetryDelays());
   }
 
-  async function withdraw(items: OutboxItem[]): Promise<void> {
+  async function withdrawItems(items: OutboxItem[]): Promise<void> {
     store.dispatch(withdrawOutboxItems(items));
-    release(items);
+    releaseItems(items);
     await persistence.flushRecords().catch(() => undefined);
   }
 
-  async function saveHeld(items: OutboxItem[]): Promise<void> {
-    hold(items);
+  async function saveHeldItems(items: OutboxItem[]): Promise<void> {
+    holdItems(items);
     try {
       await persistence.flushRecords();
     } catch (error) {
-      await withdraw(items);
+      await withdrawItems(items);
       throw error;
     }
   }
@@ -167,21 +167,21 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
       items.forEach(
         (item) => item.kind === 'photo' && void photos.deletePhoto(item.payload.photoKey),
       );
-      retryNow();
+      skipRetryDelays();
     },
-    async enqueue(items) {
-      await saveHeld(items);
-      release(items);
+    async enqueueItems(items) {
+      await saveHeldItems(items);
+      releaseItems(items);
     },
-    hold,
-    release,
+    holdItems,
+    releaseItems,
     retryAction(actionId) {
       getFailedItems(actionId).forEach(({ id }) => store.dispatch(resetOutboxError(id)));
-      retryNow();
+      skipRetryDelays();
     },
-    retryNow,
-    saveHeld,
-    stop: () => queues.forEach((queue) => queue.stop()),
-    withdraw,
+    skipRetryDelays,
+    saveHeldItems,
+    stopSending: () => queues.forEach((queue) => queue.stopSending()),
+    withdrawItems,
   };
 }

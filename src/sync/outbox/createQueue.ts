@@ -7,16 +7,16 @@ export interface QueueOptions {
   getNextItem(delayedIds: ReadonlySet<string>): OutboxItem | undefined;
   getRetryDelayMs(attemptCount: number): number;
   onError(item: OutboxItem, error: OutboxError): void;
-  /** `retryNow` abandons an attempt that has lasted this long. */
+  /** `skipRetryDelays` abandons an attempt that has lasted this long. */
   stallTimeoutMs: number;
 }
 
 export interface Queue {
   /** Sends the items that are ready, unless an attempt is in progress. */
-  resume(): void;
+  sendNextItem(): void;
   /** Skips every retry delay. */
-  retryNow(): void;
-  stop(): void;
+  skipRetryDelays(): void;
+  stopSending(): void;
 }
 
 interface Attempt {
@@ -35,7 +35,7 @@ export function createQueue(options: QueueOptions): Queue {
     const timer = setTimeout(
       () => {
         retryTimers.delete(id);
-        resume();
+        sendNextItem();
       },
       options.getRetryDelayMs(attempts + 1),
     );
@@ -60,10 +60,10 @@ export function createQueue(options: QueueOptions): Queue {
       }
       currentAttempt = null;
     }
-    resume();
+    sendNextItem();
   }
 
-  function resume(): void {
+  function sendNextItem(): void {
     const item =
       isStopped || currentAttempt ? undefined : options.getNextItem(new Set(retryTimers.keys()));
     if (item) {
@@ -72,8 +72,8 @@ export function createQueue(options: QueueOptions): Queue {
   }
 
   return {
-    resume,
-    retryNow() {
+    sendNextItem,
+    skipRetryDelays() {
       clearRetryTimers();
       if (currentAttempt && Date.now() - currentAttempt.startedAt >= options.stallTimeoutMs) {
         // Safe: the server deduplicates the item if the abandoned attempt arrives after all.
@@ -81,9 +81,9 @@ export function createQueue(options: QueueOptions): Queue {
       } else if (currentAttempt) {
         currentAttempt.shouldRetryAtOnce = true;
       }
-      resume();
+      sendNextItem();
     },
-    stop() {
+    stopSending() {
       isStopped = true;
       currentAttempt = null;
       clearRetryTimers();

@@ -49,11 +49,14 @@ export async function sendOutboxItem(
       return () => store.dispatch(cacheMissingRecords({ accessEvents: [event] }));
     }
     case 'entry': {
-      const result = await server.call('admitVisit', { entry: item.payload.entry, mode: 'record' });
+      const result = await server.callFunction('admitVisit', {
+        entry: item.payload.entry,
+        mode: 'record',
+      });
       return () => cacheAdmissionResult(store, result);
     }
     case 'exit': {
-      const { outcome, visit } = await server.call('closeVisit', item.payload.exit);
+      const { outcome, visit } = await server.callFunction('closeVisit', item.payload.exit);
       return () => {
         store.dispatch(cacheRecords({ accessEvents: [createExitEvent(visit)], visits: [visit] }));
         if (outcome === 'already_exited') {
@@ -85,7 +88,7 @@ async function clampToServerTime(
   instantMs: number,
 ): Promise<number> {
   if (instantMs > clock.getMinimumNowMs() + MINUTE_MS) {
-    await server.probe();
+    await server.probeServer();
   }
   return Math.min(instantMs, clock.getNowMs());
 }
@@ -95,7 +98,10 @@ async function sendPhoto(
   { createdAt, payload }: OutboxItem<'photo'>,
 ): Promise<void> {
   const { photoKey } = payload;
-  const target = await server.call('createPhotoUploadUrl', { photoKey, takenAt: createdAt });
+  const target = await server.callFunction('createPhotoUploadUrl', {
+    photoKey,
+    takenAt: createdAt,
+  });
   if (target.outcome === 'already_exists') {
     return;
   }

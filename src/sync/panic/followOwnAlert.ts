@@ -34,7 +34,7 @@ function mirrorAlert({ device, firebase, store }: Services, alertId: string): Sy
     // The server holds the alert. A late response would cache it as `sent` after it was resolved.
     store.dispatch(removeOutboxItems([alert.id]));
     if (isNewlyAcknowledged) {
-      device.haptics.vibrate('success');
+      device.haptics.playVibration('success');
     }
   }
 
@@ -56,20 +56,20 @@ export function followOwnAlert(services: Services): Unsubscribe {
   let listener: SupervisedSource | undefined;
 
   function followAlert(alertId: string | undefined): void {
-    listener?.stop();
+    listener?.stopSource();
     listener = alertId
       ? superviseSource(mirrorAlert(services, alertId), () => undefined)
       : undefined;
   }
 
-  function reconnect(): void {
+  function reconnectAlertListener(): void {
     if (listener?.hasFailed()) {
-      listener.restart();
+      listener.restartSource();
     }
     // Until the session expires, the site sync reconnects the SDK and probes the server.
     if (listener && selectSessionPhase(store.getState()) === 'expired') {
       void reconnectListeners(firebase).catch(() => undefined);
-      void server.probe();
+      void server.probeServer();
     }
   }
 
@@ -78,14 +78,16 @@ export function followOwnAlert(services: Services): Unsubscribe {
     observeStore(
       store,
       (state) => selectOwnAlertItem(state) === undefined,
-      (isDelivered) => isDelivered && reconnect(),
+      (isDelivered) => isDelivered && reconnectAlertListener(),
     ),
-    device.network.subscribe((isConnected) => isConnected && reconnect()),
-    device.appState.subscribe((visibility) => visibility === 'foreground' && reconnect()),
+    device.network.subscribe((isConnected) => isConnected && reconnectAlertListener()),
+    device.appState.subscribe(
+      (visibility) => visibility === 'foreground' && reconnectAlertListener(),
+    ),
     observeStore(store, selectFollowedAlertId, followAlert),
   ];
   return () => {
     subscriptions.forEach((unsubscribe) => unsubscribe());
-    listener?.stop();
+    listener?.stopSource();
   };
 }

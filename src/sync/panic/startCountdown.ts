@@ -17,11 +17,11 @@ const COUNTDOWN_MS = COUNTDOWN_SECONDS * SECOND_MS;
 /** Only the first call of any of these has an effect. */
 export interface Countdown {
   /** Withdraws the alert. Returns false when the countdown had already ended. */
-  cancel(): boolean;
+  cancelCountdown(): boolean;
   /** Lets the outbox send the alert. */
-  finish(): void;
+  finishCountdown(): void;
   /** Leaves the stored alert for the next process, which sends it at once. */
-  stop(): void;
+  stopCountdown(): void;
 }
 
 function createPanicAlert({ clock, store }: Services): PanicAlert {
@@ -51,7 +51,7 @@ export function startCountdown(services: Services): Countdown {
   let isRunning = true;
 
   function holdAlert(heldAlert: PanicAlert): void {
-    outbox.hold([createAlertItem(heldAlert)]);
+    outbox.holdItems([createAlertItem(heldAlert)]);
     saveOwnAlert(store, heldAlert);
     persistence.flushRecords().then(
       () => store.dispatch(updatePanic({ isSaved: true })),
@@ -65,37 +65,37 @@ export function startCountdown(services: Services): Countdown {
     store.dispatch(updatePanic({ countdownSeconds }));
   }
 
-  function stop(): void {
+  function stopCountdown(): void {
     isRunning = false;
     clearTimeout(finishTimer);
     clearInterval(displayTimer);
     unsubscribeFromAppState();
   }
 
-  function finish(): void {
+  function finishCountdown(): void {
     if (isRunning) {
-      stop();
-      outbox.release(items);
+      stopCountdown();
+      outbox.releaseItems(items);
       store.dispatch(updatePanic({ countdownSeconds: null }));
     }
   }
 
-  function cancel(): boolean {
+  function cancelCountdown(): boolean {
     if (!isRunning) {
       return false;
     }
-    stop();
+    stopCountdown();
     store.dispatch(updatePanic({ countdownSeconds: null, isScreenOpen: false }));
     saveOwnAlert(store, previousAlert);
-    void outbox.withdraw(items);
+    void outbox.withdrawItems(items);
     return true;
   }
 
-  const finishTimer = setTimeout(finish, COUNTDOWN_MS);
+  const finishTimer = setTimeout(finishCountdown, COUNTDOWN_MS);
   const displayTimer = setInterval(showNextSecond, SECOND_MS);
   // Timers stop in the background.
   const unsubscribeFromAppState = device.appState.subscribe(
-    (visibility) => visibility === 'background' && finish(),
+    (visibility) => visibility === 'background' && finishCountdown(),
   );
 
   store.dispatch(
@@ -108,5 +108,5 @@ export function startCountdown(services: Services): Countdown {
     }
   });
 
-  return { cancel, finish, stop };
+  return { cancelCountdown, finishCountdown, stopCountdown };
 }

@@ -26,7 +26,7 @@ export function startLocationPrompt({ device, store }: Services): Unsubscribe {
       store.dispatch(
         saveDraft({ draft: { photoKeys: [], values: true }, draftKey: PROMPT_DRAFT_KEY }),
       );
-      await device.permissions.request('location');
+      await device.permissions.requestPermission('location');
     }
   }
 

@@ -23,7 +23,7 @@ export interface PanicController {
   raiseAlert(): void;
   /** Ends the countdown early. */
   sendNow(): void;
-  stop(): void;
+  stopController(): void;
 }
 
 /** True while the outbox or the server's re-send is still delivering the user's alert. */
@@ -47,7 +47,7 @@ export function startPanicController(services: Services): PanicController {
   const subscriptions = [
     followOwnAlert(services),
     startLocationPrompt(services),
-    observeStore(store, selectSessionUser, (user) => !user && countdown?.stop()),
+    observeStore(store, selectSessionUser, (user) => !user && countdown?.stopCountdown()),
     observeStore(
       store,
       (state) => selectOwnAlertItem(state)?.attempts,
@@ -63,7 +63,7 @@ export function startPanicController(services: Services): PanicController {
   }
 
   return {
-    cancelAlert: () => countdown?.cancel() ?? false,
+    cancelAlert: () => countdown?.cancelCountdown() ?? false,
     closeScreen() {
       const state = store.getState();
       if (state.panic.countdownSeconds === null) {
@@ -77,15 +77,15 @@ export function startPanicController(services: Services): PanicController {
     raiseAlert() {
       if (isAlertInProgress(store.getState(), clock.getNowMs())) {
         openScreen();
-        outbox.retryNow();
+        outbox.skipRetryDelays();
       } else {
         countdown = startCountdown(services);
       }
-      device.haptics.vibrate('impact');
+      device.haptics.playVibration('impact');
     },
-    sendNow: () => countdown?.finish(),
-    stop() {
-      countdown?.stop();
+    sendNow: () => countdown?.finishCountdown(),
+    stopController() {
+      countdown?.stopCountdown();
       subscriptions.forEach((unsubscribe) => unsubscribe());
     },
   };

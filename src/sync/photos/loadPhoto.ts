@@ -44,7 +44,7 @@ export async function loadPhoto(
     if (selectIsOffline(store.getState())) {
       return { state: 'offline' };
     }
-    const target = await server.call('createPhotoDownloadUrl', { photoKey });
+    const target = await server.callFunction('createPhotoDownloadUrl', { photoKey });
     if (target.outcome === 'not_uploaded') {
       return { state: 'not_uploaded' };
     }

@@ -49,18 +49,18 @@ export async function admitVisitor(
   const isGreenSingleUse =
     pass?.type === 'single' && entry.approval === 'pass' && !entry.verifiedOffline;
   const hasBacklog = getFirstRecordItem(selectOutboxItems(state)) !== undefined;
-  await outbox.saveHeld(items);
+  await outbox.saveHeldItems(items);
 
   // Another gate may be admitting the same pass, and only the server can pick one of the two.
   const result = isGreenSingleUse && !hasBacklog ? await requestAdmission(services, item) : null;
   if (result?.outcome === 'rejected') {
-    await outbox.withdraw(items);
+    await outbox.withdrawItems(items);
     return { outcome: 'rejected', problem: result.problem };
   }
   if (result) {
     store.dispatch(removeOutboxItems([item.id]));
   }
-  outbox.release(items);
+  outbox.releaseItems(items);
   return { outcome: 'admitted' };
 }
 
@@ -94,7 +94,7 @@ async function requestAdmission(
   { payload }: OutboxItem<'entry'>,
 ): Promise<AdmissionResult | null> {
   try {
-    const result = await server.call(
+    const result = await server.callFunction(
       'admitVisit',
       { entry: payload.entry, mode: 'request' },
       REQUEST_MODE_TIMEOUT_MS,

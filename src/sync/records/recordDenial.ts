@@ -40,5 +40,5 @@ export function recordDenial({ clock, outbox, store }: Services, denial: Denial)
     kind: 'denial',
     payload: event,
   });
-  return outbox.enqueue([item, ...createPhotoItems(item, [event.photoKey])]);
+  return outbox.enqueueItems([item, ...createPhotoItems(item, [event.photoKey])]);
 }

@@ -23,7 +23,7 @@ export async function recordExit(
     return { exitAt: exitEvent.at, outcome: 'already_exited' };
   }
   const exit = { exitAt: clock.getNowMs(), id: createUuid(), note, visitId: visit.id };
-  await outbox.enqueue([
+  await outbox.enqueueItems([
     createOutboxItem({
       createdAt: exit.exitAt,
       id: exit.id,

@@ -15,7 +15,7 @@ function selectSendableCount(state: AppState): number {
 
 /** Sends what the outbox can. Resolves to the number of actions that a sign-out would lose. */
 export async function drainOutbox({ outbox, store }: Services): Promise<number> {
-  outbox.retryNow();
+  outbox.skipRetryDelays();
   let isProgressing = store.getState().status.isNetworkConnected;
   while (isProgressing && selectSendableCount(store.getState()) > 0) {
     const previousCount = selectSendableCount(store.getState());

@@ -75,7 +75,7 @@ async function openSession(
   try {
     if (!previousUser) {
       // An interrupted sign-out may have left data behind.
-      await persistence.erase();
+      await persistence.eraseData();
     }
     clock.setServerTime(issuedAt);
     const displayName = user.displayName.slice(0, MAX_NAME_LENGTH);

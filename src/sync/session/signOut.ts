@@ -28,7 +28,7 @@ export async function signOut(
     return 'blocked';
   }
   store.dispatch(endSession());
-  const results = await Promise.allSettled([persistence.erase(), removeAuthUser(firebase)]);
+  const results = await Promise.allSettled([persistence.eraseData(), removeAuthUser(firebase)]);
   return results.some(({ status }) => status === 'rejected') ? 'erase_failed' : 'signed_out';
 }
 

@@ -19,8 +19,8 @@ const PROBE_INTERVAL_MS = 10_000;
 
 export interface SiteSync {
   /** Reconnects without the SDK's backoff, and downloads what changed. */
-  reconnect(): void;
-  stop(): void;
+  reconnectSources(): void;
+  stopSync(): void;
 }
 
 /** Keeps the cache in step with the server for one signed-in user. */
@@ -47,34 +47,36 @@ export function startSiteSync(services: Services, user: SessionUser): SiteSync {
 
   async function refreshDownloads(): Promise<void> {
     // The download cursor advances to the server time of this probe.
-    await server.probe();
+    await server.probeServer();
     if (!isStopped) {
       pruneCache(store);
       // A download that is not current is still in progress, and would lose its pages.
-      downloads.filter(({ isCurrent }) => isCurrent()).forEach(({ restart }) => restart());
+      downloads
+        .filter(({ isCurrent }) => isCurrent())
+        .forEach(({ restartSource }) => restartSource());
     }
   }
 
-  function reconnect(): void {
+  function reconnectSources(): void {
     void reconnectListeners(firebase).catch(() => undefined);
     // Restarting the first download would discard its pages.
     const isFirstDownload = store.getState().passes.download === null;
     sources
       .filter((source) => source.hasFailed() || (downloads.includes(source) && !isFirstDownload))
-      .forEach(({ restart }) => restart());
+      .forEach(({ restartSource }) => restartSource());
   }
 
   async function checkConnection(): Promise<void> {
     const { isCaughtUp, isServerReachable } = store.getState().status;
     const hasServerAnswered =
-      (!isCaughtUp || !isServerReachable) && (await server.probe()) === null;
+      (!isCaughtUp || !isServerReachable) && (await server.probeServer()) === null;
     // The stream can stall while requests succeed. A server that was unreachable reconnects anyway.
     const isStreamStalled =
       hasServerAnswered && isServerReachable && listeners.some(({ isCurrent }) => !isCurrent());
     stalledCheckCount = isStreamStalled ? stalledCheckCount + 1 : 0;
     // The 1st, 2nd, 4th … check reconnects, so that a slow first snapshot can still complete.
     if (!isStopped && Number.isInteger(Math.log2(stalledCheckCount))) {
-      reconnect();
+      reconnectSources();
     }
   }
 
@@ -82,14 +84,14 @@ export function startSiteSync(services: Services, user: SessionUser): SiteSync {
     setInterval(() => void refreshDownloads(), REFRESH_INTERVAL_MS),
     setInterval(() => void checkConnection(), PROBE_INTERVAL_MS),
   ];
-  void server.probe();
+  void server.probeServer();
 
   return {
-    reconnect,
-    stop() {
+    reconnectSources,
+    stopSync() {
       isStopped = true;
       timers.forEach((timer) => clearInterval(timer));
-      sources.forEach(({ stop }) => stop());
+      sources.forEach(({ stopSource }) => stopSource());
       store.dispatch(updateStatus({ isCaughtUp: false }));
     },
   };

@@ -14,7 +14,7 @@ import type { SiteSync } from './startSiteSync';
 import { startSiteSync } from './startSiteSync';
 
 export interface SyncController {
-  stop(): void;
+  stopController(): void;
   syncNow(): Promise<void>;
 }
 
@@ -34,24 +34,24 @@ export function startSyncController(services: Services): SyncController {
 
   function restartSiteSync(): void {
     const state = store.getState();
-    siteSync?.stop();
+    siteSync?.stopSync();
     siteSync =
       selectSyncKey(state) && state.session.user
         ? startSiteSync(services, state.session.user)
         : null;
-    outbox.retryNow();
+    outbox.skipRetryDelays();
   }
 
   function resumeSync(): void {
-    outbox.retryNow();
-    siteSync?.reconnect();
+    outbox.skipRetryDelays();
+    siteSync?.reconnectSources();
   }
 
   const subscriptions = [
     observeStore(store, selectIsOffline, (isOffline) => !isOffline && resumeSync()),
     observeStore(store, selectSyncKey, restartSiteSync),
     // An expired session has no listeners, but its outbox is still sent.
-    observeStore(store, selectIsAuthenticated, outbox.retryNow),
+    observeStore(store, selectIsAuthenticated, outbox.skipRetryDelays),
     device.network.subscribe((isConnected) => {
       // A new connection is presumed to work; the first failed request corrects that.
       const hasReconnected = isConnected && !store.getState().status.isNetworkConnected;
@@ -74,14 +74,14 @@ export function startSyncController(services: Services): SyncController {
   ];
 
   return {
-    stop() {
+    stopController() {
       subscriptions.forEach((unsubscribe) => unsubscribe());
-      siteSync?.stop();
+      siteSync?.stopSync();
     },
     async syncNow() {
       restartSiteSync();
-      siteSync?.reconnect();
-      await server.probe();
+      siteSync?.reconnectSources();
+      await server.probeServer();
     },
   };
 }

@@ -7,8 +7,8 @@ const MAX_RESTART_DELAY_MS = 30_000;
 export interface SupervisedSource {
   hasFailed(): boolean;
   isCurrent(): boolean;
-  restart(): void;
-  stop(): void;
+  restartSource(): void;
+  stopSource(): void;
 }
 
 /** Starts `source`, and starts it again after each error. `onChange` follows `isCurrent`. */
@@ -21,7 +21,7 @@ export function superviseSource(
   let restartTimer: ReturnType<typeof setTimeout> | undefined;
   let stopRun: (() => void) | undefined;
 
-  function stop(): void {
+  function stopSource(): void {
     clearTimeout(restartTimer);
     restartTimer = undefined;
     stopRun?.();
@@ -36,16 +36,16 @@ export function superviseSource(
     }
   }
 
-  function restart(): void {
-    stop();
+  function restartSource(): void {
+    stopSource();
     let isActive = true;
-    const stopSource = source({
+    const unsubscribeFromSource = source({
       onError() {
         if (isActive) {
-          stop();
+          stopSource();
           errorCount += 1;
           restartTimer = setTimeout(
-            restart,
+            restartSource,
             Math.min(getRetryDelayMs(errorCount), MAX_RESTART_DELAY_MS),
           );
           setIsCurrent(false);
@@ -55,10 +55,15 @@ export function superviseSource(
     });
     stopRun = () => {
       isActive = false;
-      stopSource();
+      unsubscribeFromSource();
     };
   }
 
-  restart();
-  return { hasFailed: () => restartTimer !== undefined, isCurrent: () => isCurrent, restart, stop };
+  restartSource();
+  return {
+    hasFailed: () => restartTimer !== undefined,
+    isCurrent: () => isCurrent,
+    restartSource,
+    stopSource,
+  };
 }

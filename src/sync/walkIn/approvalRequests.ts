@@ -47,7 +47,7 @@ export function cancelWalkIn(services: Services, walkIn: WalkIn): void {
 
 /** Ignores a failure: the request then expires. */
 function cancelRequest({ server }: Services, requestId: string): void {
-  void server.call('cancelApproval', { requestId }).catch(() => undefined);
+  void server.callFunction('cancelApproval', { requestId }).catch(() => undefined);
 }
 
 /** Makes one attempt: a queued request would reach the host after the visitor has gone. */
@@ -63,7 +63,7 @@ async function sendRequest(services: Services, walkIn: WalkIn, requestId: string
     const input = { companions, id: requestId, plate, unitId, visitorName };
     // The draft is stored first, so that an answer after process death still finds its visitor.
     await persistence.flushRecords().catch(() => undefined);
-    const { request } = await server.call('requestApproval', input);
+    const { request } = await server.callFunction('requestApproval', input);
     store.dispatch(cacheRecords({ approvalRequests: [request] }));
     updateWalkIn(services, id, { callState: 'confirmed' });
     void persistence.flushAll();

@@ -13,7 +13,7 @@ export async function addWatchlistEntry(
   request: CallableRequest<'addWatchlistEntry'>,
 ): Promise<ErrorClass | null> {
   try {
-    const { entry } = await server.call('addWatchlistEntry', request);
+    const { entry } = await server.callFunction('addWatchlistEntry', request);
     store.dispatch(cacheRecords({ watchlistEntries: [entry] }));
     return null;
   } catch (error) {
@@ -27,7 +27,7 @@ export async function removeWatchlistEntry(
   entryId: string,
 ): Promise<ErrorClass | null> {
   try {
-    await server.call('removeWatchlistEntry', { entryId });
+    await server.callFunction('removeWatchlistEntry', { entryId });
     store.dispatch(evictRecords({ collectionName: 'watchlistEntries', ids: [entryId] }));
     return null;
   } catch (error) {

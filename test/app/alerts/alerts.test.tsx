@@ -26,7 +26,7 @@ async function lockApp(app) {
   const { appState, biometrics, clock } = phone.controls;
   biometrics.outcome = 'cancelled';
   appState.setVisibility('background');
-  clock.advance(6 * MINUTE_MS);
+  clock.advanceClocks(6 * MINUTE_MS);
   appState.setVisibility('foreground');
   await app.findByRole('button', { disabled: false, name: 'Unlock with biometrics' });
 }

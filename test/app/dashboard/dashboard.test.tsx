@@ -53,16 +53,16 @@ test('keeps a visitor inside across midnight and counts only the exit on the new
   const { clock } = app.phone.controls;
   app.phone.goOffline();
   await app.findByRole('button', { name: 'Offline' });
-  clock.advance(midnightMs - HOUR_MS - Date.now());
+  clock.advanceClocks(midnightMs - HOUR_MS - Date.now());
   await admitPassHolder(app, qrText);
   await app.findByRole('button', { name: 'Entries today: 1' });
 
-  clock.advance(1.5 * HOUR_MS);
+  clock.advanceClocks(1.5 * HOUR_MS);
 
   await app.findByRole('button', { name: 'Entries today: 0' });
   expect(app.getByRole('button', { name: 'Visitors inside: 1' })).toBeOnTheScreen();
 
-  clock.advance(0.5 * HOUR_MS);
+  clock.advanceClocks(0.5 * HOUR_MS);
   await logExit(app, 'Laura Mendez');
 
   expect(app.getByRole('button', { name: 'Entries today: 0' })).toBeOnTheScreen();

@@ -37,7 +37,7 @@ async function openGreenResult({ qrText }) {
 function waitForStoredState({ phone }, isExpectedState) {
   return waitUntil(async () => {
     const { persistence, store } = await openPersistedStore(phone.device);
-    persistence.stop();
+    persistence.stopWriting();
     return Boolean(isExpectedState(store.getState()));
   });
 }

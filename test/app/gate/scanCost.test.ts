@@ -31,7 +31,7 @@ async function startGateWithLargeCache() {
   async function admitVisitor(expectedStatus) {
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ status: expectedStatus });
-    expect(await scan.admit({ companions: 0 })).toEqual({ outcome: 'admitted' });
+    expect(await scan.admitEntry({ companions: 0 })).toEqual({ outcome: 'admitted' });
   }
 
   async function getWrittenShardKeys() {

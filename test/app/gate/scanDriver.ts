@@ -18,7 +18,7 @@ export async function startGate(guard) {
     const scan = createScan(runtime, code);
     const results = [];
     scan.subscribe(() => results.push(scan.getState().result));
-    const leave = scan.start();
+    const leave = scan.startChecks();
     phone.onProcessExit(leave);
     const waitForResult = (expected) =>
       waitUntil(() => expect(scan.getState().result).toMatchObject(expected));

@@ -26,7 +26,7 @@ describe('validation', () => {
   test('shows the cached details while it checks, and then lets the cache decide', async () => {
     const { pass, qrText } = await fixture.addPass();
     const gate = await startGate(guard);
-    gate.phone.stall();
+    gate.phone.stallNetwork();
 
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ status: 'verified_offline' });
@@ -69,7 +69,7 @@ describe('validation', () => {
     gate.phone.network.addRule({ action: { kind: 'status', status: 503 }, target: 'admitVisit' });
     const firstScan = gate.startScan(qrText);
     await firstScan.waitForResult({ status: 'valid' });
-    await firstScan.admit(ON_FOOT);
+    await firstScan.admitEntry(ON_FOOT);
 
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ reason: 'already_used' });
@@ -88,7 +88,7 @@ describe('validation', () => {
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ cause: 'access_refused', status: 'unverified' });
 
-    expect(await scan.admit(ON_FOOT)).toBeNull();
+    expect(await scan.admitEntry(ON_FOOT)).toBeNull();
     expect(await getEventsAfterLeaving(gate, scan)).toEqual([]);
   });
 
@@ -100,7 +100,7 @@ describe('validation', () => {
     await fixture.revokePass(pass.id);
     await scan.waitForResult({ reason: 'revoked' });
 
-    expect(await scan.admit(ON_FOOT)).toBeNull();
+    expect(await scan.admitEntry(ON_FOOT)).toBeNull();
   });
 
   test('refuses Admit when the pass has expired since the result', async () => {
@@ -110,9 +110,9 @@ describe('validation', () => {
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ status: 'verified_offline' });
 
-    gate.phone.controls.clock.advance(2 * HOUR_MS);
+    gate.phone.controls.clock.advanceClocks(2 * HOUR_MS);
 
-    expect(await scan.admit(ON_FOOT)).toBeNull();
+    expect(await scan.admitEntry(ON_FOOT)).toBeNull();
     expect(scan.getState().result.reason).toBe('expired');
   });
 });
@@ -198,12 +198,12 @@ describe('admission', () => {
       target: 'admitVisit',
     });
     // Only the 2 s timeout of `request` mode is suspended, which a slow emulator would exceed.
-    const { call } = gate.runtime.server;
+    const { callFunction } = gate.runtime.server;
     jest
-      .spyOn(gate.runtime.server, 'call')
-      .mockImplementationOnce((name, request) => call(name, request));
+      .spyOn(gate.runtime.server, 'callFunction')
+      .mockImplementationOnce((name, request) => callFunction(name, request));
 
-    const admission = scan.admit({ companions: 0, plate: 'KLM-482' });
+    const admission = scan.admitEntry({ companions: 0, plate: 'KLM-482' });
     const winningVisit = await fixture.addVisit(await fixture.addStaff(), { issuedPass });
     releaseRequest();
 
@@ -222,10 +222,10 @@ describe('admission', () => {
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ status: 'valid' });
     jest
-      .spyOn(gate.runtime.server, 'call')
+      .spyOn(gate.runtime.server, 'callFunction')
       .mockResolvedValueOnce({ outcome: 'rejected', problem: 'photo_missing' });
 
-    await scan.admit(ON_FOOT);
+    await scan.admitEntry(ON_FOOT);
 
     expect(scan.getState()).toMatchObject({
       denialState: 'none',
@@ -243,7 +243,7 @@ describe('admission', () => {
     await scan.waitForResult({ status: 'verified_offline' });
     await waitUntil(() => gate.runtime.clock.getNowMs() > revokedAt);
 
-    await scan.admit(ON_FOOT);
+    await scan.admitEntry(ON_FOOT);
     const [{ createdAt: entryAt }] = selectOutboxItems(gate.runtime.store.getState());
     await getEventsAfterLeaving(gate, scan);
 
@@ -258,7 +258,7 @@ describe('admission', () => {
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ status: 'verified_offline' });
 
-    await scan.admit(ON_FOOT);
+    await scan.admitEntry(ON_FOOT);
     await fixture.revokePass(pass.id);
     await getEventsAfterLeaving(gate, scan);
 

@@ -45,7 +45,7 @@ describe('camera', () => {
     expect(scanner.isActive()).toBe(false);
 
     await pressButton(app, 'Admit');
-    clock.advance(10_000);
+    clock.advanceClocks(10_000);
     await scanFromDashboard(app, qrText);
     await expectBanner(app, 'red', 'Already used');
     expect(app.getByText(/^Admitted \w+ at \d\d:\d\d$/)).toBeOnTheScreen();
@@ -61,7 +61,7 @@ describe('camera', () => {
     await pressButton(app, 'Resume camera');
     expect(scanner.isActive()).toBe(true);
 
-    clock.advance(2 * MINUTE_MS);
+    clock.advanceClocks(2 * MINUTE_MS);
     await waitUntil(() => !scanner.isActive());
     await pressButton(app, 'Resume camera');
     expect(scanner.isActive()).toBe(true);

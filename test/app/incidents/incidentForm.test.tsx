@@ -37,7 +37,7 @@ async function downloadPhotoBase64(photoKey) {
 
 async function readStoredDraft() {
   const { persistence, store } = await openPersistedStore(app.phone.device);
-  persistence.stop();
+  persistence.stopWriting();
   return store.getState().drafts.incident;
 }
 

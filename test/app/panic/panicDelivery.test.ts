@@ -64,7 +64,7 @@ describe('location', () => {
     const { persistence } = await startSignedInRuntime(phone, guard);
     await persistence.flushRecords();
 
-    await phone.restart();
+    await phone.restartProcess();
     await startSignedInRuntime(phone, guard);
 
     expect(permissions.requests).toEqual(['location']);
@@ -87,7 +87,7 @@ describe('countdown', () => {
     panic.raiseAlert();
     await waitUntil(() => store.getState().panic.isSaved);
 
-    await phone.restart();
+    await phone.restartProcess();
     expect(phone.network.getRequests('commit')).not.toContainEqual(
       expect.objectContaining({ body: expect.stringContaining('panicAlerts') }),
     );
@@ -107,7 +107,7 @@ describe('countdown', () => {
 
     panic.cancelAlert();
     await persistence.flushRecords();
-    await phone.restart();
+    await phone.restartProcess();
 
     const runtime = await phone.startRuntime();
     expect(runtime.store.getState().outbox.items).toEqual([]);

@@ -112,7 +112,7 @@ test('sends an alert from the lock screen', async () => {
   const { persistence } = await startSignedInRuntime(phone, guard);
   await persistence.flushAll();
   phone.controls.biometrics.outcome = 'cancelled';
-  await phone.restart();
+  await phone.restartProcess();
   const app = await renderApp(phone);
   await app.findByRole('button', { name: 'Unlock with biometrics' });
 
@@ -124,7 +124,7 @@ test('sends an alert from the lock screen', async () => {
 
 test('sends an alert after the session has expired', async () => {
   await expireSession(await startSignedInRuntime(phone, guard), guard);
-  await phone.restart();
+  await phone.restartProcess();
   const app = await renderApp(phone);
   await app.findByText('Your session has ended');
 

@@ -38,7 +38,7 @@ async function createEndingShift() {
   runtime.clock.setServerTime(phoneNowMs);
   runtime.store.dispatch(startSession({ ...runtime.store.getState().session.user, signedInAt }));
   await runtime.persistence.flushAll();
-  await phone.restart();
+  await phone.restartProcess();
   return { fixture, guard, issuedPass, phone, signedInAt };
 }
 
@@ -47,7 +47,7 @@ describe('expiry', () => {
     const { app, guard, phone } = await startShift();
     phone.goOffline();
     await app.findByText('Offline');
-    phone.controls.clock.advance(SESSION_DURATION_MS - 29 * MINUTE_MS);
+    phone.controls.clock.advanceClocks(SESSION_DURATION_MS - 29 * MINUTE_MS);
     runInBackground(app, 0);
 
     await pressButton(app, 'Renew session');
@@ -65,7 +65,7 @@ describe('expiry', () => {
     phone.goOffline();
     await admitPassHolder(app, issuedPass.qrText);
 
-    phone.controls.clock.advance(SESSION_DURATION_MS);
+    phone.controls.clock.advanceClocks(SESSION_DURATION_MS);
 
     expect(await app.findByText('Your session has ended')).toBeOnTheScreen();
     expect(phone.controls.biometrics.promptCount).toBe(0);
@@ -94,7 +94,7 @@ describe('expiry', () => {
     const { fixture, guard, issuedPass, phone, signedInAt } = await createEndingShift();
     const app = await renderApp(phone);
     await admitPassHolder(app, issuedPass.qrText);
-    phone.controls.clock.advance(2 * MINUTE_MS);
+    phone.controls.clock.advanceClocks(2 * MINUTE_MS);
     await app.findByText('Your session has ended');
 
     await pressButton(app, 'Change guard');

@@ -51,7 +51,7 @@ function openWalkIn(fields = {}) {
 
 async function restartRuntime() {
   await runtime.persistence.flushRecords();
-  await phone.restart();
+  await phone.restartProcess();
   runtime = await phone.startRuntime();
 }
 
@@ -117,7 +117,7 @@ test('records one denied event for a decline that arrives while the app is close
   openWalkIn();
   await waitForState('awaiting');
   await runtime.persistence.flushRecords();
-  await phone.restart();
+  await phone.restartProcess();
   await answerRequest(fixture, 'declined');
 
   runtime = await phone.startRuntime();

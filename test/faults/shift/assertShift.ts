@@ -69,7 +69,9 @@ export function assertExitsStoredOnce(server: ServerState, records: ActionRecord
 export async function assertPhotosUploaded(gate: Gate, records: ActionRecord[]) {
   for (const { outcome, photoKey } of records) {
     if (photoKey && outcome === 'confirmed') {
-      const response = await gate.runtime.server.call('createPhotoDownloadUrl', { photoKey });
+      const response = await gate.runtime.server.callFunction('createPhotoDownloadUrl', {
+        photoKey,
+      });
       expect([photoKey, response.outcome]).toEqual([photoKey, 'signed']);
     }
   }

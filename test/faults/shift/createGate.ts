@@ -56,16 +56,16 @@ export async function createGate(fixture: SiteFixture) {
     );
   }
 
-  async function unlock() {
+  async function unlockApp() {
     if (selectSessionPhase(runtime.store.getState()) === 'expired') {
       await signInGuard();
     }
     runtime.store.dispatch(updateStatus({ isLocked: false }));
   }
 
-  async function recover() {
+  async function recoverFromFaults() {
     clearNetworkFaults();
-    await unlock();
+    await unlockApp();
     await runtime.syncNow();
     await waitForSync();
   }
@@ -77,7 +77,7 @@ export async function createGate(fixture: SiteFixture) {
     addNetworkRule: (target, action) =>
       ruleRemovers.push(phone.network.addRule({ action, target, times: 1 })),
     async changeGuard() {
-      await recover();
+      await recoverFromFaults();
       await signOut(runtime);
       guards.reverse();
       await signInGuard();
@@ -98,14 +98,14 @@ export async function createGate(fixture: SiteFixture) {
     },
     getGuardId: () => guards[0].id,
     phone,
-    recover,
-    async restart() {
-      await phone.restart();
+    recoverFromFaults,
+    async restartProcess() {
+      await phone.restartProcess();
       runtime = await phone.startRuntime();
     },
     get runtime() {
       return runtime;
     },
-    unlock,
+    unlockApp,
   };
 }

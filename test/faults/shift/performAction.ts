@@ -28,15 +28,15 @@ const OUTCOMES_BY_DENIAL_STATE = { failed: 'unknown', none: 'refused', recorded:
 async function scanPass(record: ActionRecord, action, { qrText }: IssuedPass) {
   const { phone, runtime } = record.gate;
   const scan = createScan(runtime, qrText);
-  const leaveScreen = scan.start();
+  const leaveScreen = scan.startChecks();
   phone.onProcessExit(leaveScreen);
   record.id = scan.recordId;
   try {
     await waitUntil(() => scan.getState().result.status !== 'checking');
     const details = { companions: 0, photoKey: record.photoKey };
     const isDecided = await (action.kind === 'admit'
-      ? scan.admit(details).then((admission) => admission?.outcome === 'admitted')
-      : scan.deny({ reason: 'no_identification' }));
+      ? scan.admitEntry(details).then((admission) => admission?.outcome === 'admitted')
+      : scan.denyEntry({ reason: 'no_identification' }));
     if (isDecided) {
       record.kind = action.kind === 'admit' ? 'entry' : 'denial';
       return 'confirmed';
@@ -60,7 +60,7 @@ async function runAction(record: ActionRecord, action, passes: IssuedPass[]) {
     : undefined;
 
   if (action.kind === 'panic') {
-    startCountdown(runtime).finish();
+    startCountdown(runtime).finishCountdown();
     Object.assign(record, { id: selectOwnAlert(runtime.store.getState()).id, kind: 'panic' });
     await runtime.persistence.flushRecords();
     return 'confirmed';

@@ -19,16 +19,16 @@ const FAULT_INJECTORS = {
   lost_response: (gate: Gate, { target }) => gate.addNetworkRule(target, { kind: 'drop_response' }),
   offline: (gate: Gate) => gate.phone.goOffline(),
   online: (gate: Gate) => gate.phone.goOnline(),
-  restart: (gate: Gate) => gate.restart(),
+  restart: (gate: Gate) => gate.restartProcess(),
   server_error: (gate: Gate, { target }) =>
     gate.addNetworkRule(target, { kind: 'status', status: 503 }),
-  stalled: (gate: Gate) => gate.phone.stall(),
+  stalled: (gate: Gate) => gate.phone.stallNetwork(),
 };
 
 export async function runStep(gate: Gate, { action, fault }, passes: IssuedPass[]) {
   await FAULT_INJECTORS[fault.kind]?.(gate, fault);
   if (action.kind !== 'panic') {
-    await gate.unlock();
+    await gate.unlockApp();
   }
 
   const { storage } = gate.phone.controls;
@@ -56,7 +56,7 @@ export async function runStep(gate: Gate, { action, fault }, passes: IssuedPass[
     await waitUntil(
       () => isSettled || storage.operations.some(({ keys }) => keys.includes('state:outbox')),
     );
-    await gate.restart();
+    await gate.restartProcess();
   }
   removeFault();
   return { ...record };

@@ -51,7 +51,7 @@ export async function createPhone({ hasPushTransport = true } = {}) {
   // Storage and network go first, so that shutdown code cannot save or send anything.
   async function killAppProcess() {
     killProcess();
-    appProcess.proxy.disconnect();
+    appProcess.proxy.closeConnections();
     exitListeners.splice(0).forEach((listener) => listener());
     await deleteApp(appProcess.firebase.auth.app);
   }
@@ -85,17 +85,17 @@ export async function createPhone({ hasPushTransport = true } = {}) {
       addTestCleanup(unsubscribe);
     },
     /** Simulates process death. The stores, the controls and the network conditions remain. */
-    async restart() {
+    async restartProcess() {
       await killAppProcess();
       appProcess = await startAppProcess(startProcess());
     },
     /** The phone reports a connection, but no request is answered. */
-    stall: () => setNetworkMode('stalled'),
+    stallNetwork: () => setNetworkMode('stalled'),
     /** Starts the store and its workers without the screens. */
     async startRuntime() {
       const { device, firebase, pushGateway } = appProcess;
       const runtime = await startRuntime({ device, firebase, pushGateway });
-      exitListeners.push(() => runtime.stop());
+      exitListeners.push(() => runtime.stopRuntime());
       return runtime;
     },
   };

@@ -17,6 +17,6 @@ export async function renderApp(phone: Phone): Promise<RenderedApp> {
 
 /** Kills the process of `app` and opens the app again on the same phone. */
 export async function restartApp({ phone }: RenderedApp) {
-  await phone.restart();
+  await phone.restartProcess();
   return renderApp(phone);
 }

@@ -18,13 +18,13 @@ it.each([
 ])('resolves to %s when the prompt resolves to %j', async (expectedOutcome, result) => {
   mockSimplePrompt.mockResolvedValue(result);
 
-  expect(await biometrics.authenticate(LABELS)).toBe(expectedOutcome);
+  expect(await biometrics.authenticateUser(LABELS)).toBe(expectedOutcome);
 });
 
 it('passes the translated labels to the prompt', async () => {
   mockSimplePrompt.mockResolvedValue({ success: true });
 
-  await biometrics.authenticate({ ...LABELS, fallbackLabel: 'Usar código' });
+  await biometrics.authenticateUser({ ...LABELS, fallbackLabel: 'Usar código' });
 
   expect(mockSimplePrompt).toHaveBeenLastCalledWith({
     cancelButtonText: 'Cancel',
@@ -36,7 +36,7 @@ it('passes the translated labels to the prompt', async () => {
 it('resolves to failed after a lockout', async () => {
   mockSimplePrompt.mockRejectedValue(new Error('Too many attempts'));
 
-  expect(await biometrics.authenticate(LABELS)).toBe('failed');
+  expect(await biometrics.authenticateUser(LABELS)).toBe('failed');
 });
 
 it.each([true, false])('reports a sensor availability of %s', async (available) => {

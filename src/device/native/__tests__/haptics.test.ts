@@ -19,7 +19,7 @@ it.each([
   ['success', 'notificationSuccess'],
   ['warning', 'notificationWarning'],
 ])('plays %s as %s', (pattern, expectedType) => {
-  haptics.vibrate(pattern);
+  haptics.playVibration(pattern);
 
   expect(trigger).toHaveBeenLastCalledWith(expectedType, expect.anything());
 });
@@ -28,7 +28,7 @@ it.each(['android', 'ios'])('runs the vibration motor for over 3 s for an alarm 
   jest.replaceProperty(Platform, 'OS', os);
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
 
-  haptics.vibrate('alarm');
+  haptics.playVibration('alarm');
 
   const [patternMs] = vibrate.mock.lastCall;
   expect(patternMs.reduce((sumMs, durationMs) => sumMs + durationMs)).toBeGreaterThan(3000);

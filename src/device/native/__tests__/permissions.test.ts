@@ -20,7 +20,7 @@ it.each([
 it('treats an approximate location as granted', async () => {
   requestMultiple.mockResolvedValue({ coarse: 'granted', fine: 'denied' });
 
-  expect(await createPermissions().request('location')).toBe('granted');
+  expect(await createPermissions().requestPermission('location')).toBe('granted');
 });
 
 describe('after a request was blocked on Android', () => {
@@ -29,7 +29,7 @@ describe('after a request was blocked on Android', () => {
   beforeEach(async () => {
     permissions = createPermissions();
     requestMultiple.mockResolvedValue({ camera: 'blocked' });
-    await permissions.request('camera');
+    await permissions.requestPermission('camera');
   });
 
   it('stays denied although a check cannot report it', async () => {
@@ -55,14 +55,20 @@ it('shows concurrent requests one after the other', async () => {
   });
   const permissions = createPermissions();
 
-  await Promise.all([permissions.request('camera'), permissions.request('location')]);
+  await Promise.all([
+    permissions.requestPermission('camera'),
+    permissions.requestPermission('location'),
+  ]);
 
   expect(events).toEqual(['opened', 'closed', 'opened', 'closed']);
 });
 
-it.each(['getState', 'request'])('resolves %s to denied when the library rejects', async (name) => {
-  checkMultiple.mockRejectedValue(new Error('no activity'));
-  requestMultiple.mockRejectedValue(new Error('no activity'));
+it.each(['getState', 'requestPermission'])(
+  'resolves %s to denied when the library rejects',
+  async (name) => {
+    checkMultiple.mockRejectedValue(new Error('no activity'));
+    requestMultiple.mockRejectedValue(new Error('no activity'));
 
-  expect(await createPermissions()[name]('camera')).toBe('denied');
-});
+    expect(await createPermissions()[name]('camera')).toBe('denied');
+  },
+);

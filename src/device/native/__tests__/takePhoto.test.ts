@@ -8,7 +8,7 @@ import { takePhoto } from '../takePhoto';
 jest.mock('@dr.pogodin/react-native-fs', () => ({ exists: async () => true, unlink: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn() }));
 
-const GRANTED_PERMISSIONS = { request: async () => 'granted' };
+const GRANTED_PERMISSIONS = { requestPermission: async () => 'granted' };
 const ASSET = {
   base64: '/9j/4AAQ',
   fileSize: 180_000,
@@ -66,7 +66,7 @@ it('resolves to failed when the picker rejects', async () => {
 });
 
 it('does not open the camera when the permission is refused', async () => {
-  const capture = await takePhoto({ request: async () => 'requestable' });
+  const capture = await takePhoto({ requestPermission: async () => 'requestable' });
 
   expect(capture).toEqual({ outcome: 'permission_denied' });
   expect(launchCamera).not.toHaveBeenCalled();

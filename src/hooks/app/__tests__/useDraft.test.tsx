@@ -14,9 +14,9 @@ test('discard keeps a photo that is queued for upload', () => {
   const { result } = renderHook(() => useDraft('manualEntry'), {
     wrapper: ({ children }) => <RuntimeContext value={runtime}>{children}</RuntimeContext>,
   });
-  result.current.save({}, ['queued.jpg', 'unused.jpg']);
+  result.current.saveValues({}, ['queued.jpg', 'unused.jpg']);
 
-  result.current.discard();
+  result.current.discardDraft();
 
   expect(runtime.photos.deletePhoto.mock.calls).toEqual([['unused.jpg']]);
 });

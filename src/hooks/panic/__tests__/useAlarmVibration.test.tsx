@@ -10,45 +10,45 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 function renderAlarm({ isScreenOpen = false } = {}) {
-  const vibrate = jest.fn();
+  const playVibration = jest.fn();
   const store = createStore();
   store.dispatch(startSession({ role: 'guard', signedInAt: 0, userId: 'guard' } as never));
   store.dispatch(updatePanic({ isScreenOpen }));
   const wrapper = ({ children }) => (
-    <RuntimeContext value={{ device: { haptics: { vibrate } } } as never}>
+    <RuntimeContext value={{ device: { haptics: { playVibration } } } as never}>
       <Provider store={store}>{children}</Provider>
     </RuntimeContext>
   );
   const useAlarm = (ids) => useAlarmVibration(ids.map((id) => ({ id })));
-  return { ...renderHook(useAlarm, { initialProps: ['first'], wrapper }), vibrate };
+  return { ...renderHook(useAlarm, { initialProps: ['first'], wrapper }), playVibration };
 }
 
 test('repeats the alarm while an alert is unanswered', () => {
-  const { vibrate } = renderAlarm();
+  const { playVibration } = renderAlarm();
 
   jest.advanceTimersByTime(12_000);
 
-  expect(vibrate.mock.calls).toEqual([['alarm'], ['alarm'], ['alarm']]);
+  expect(playVibration.mock.calls).toEqual([['alarm'], ['alarm'], ['alarm']]);
 });
 
 test('stops when silenced', () => {
-  const { result, vibrate } = renderAlarm();
+  const { result, playVibration } = renderAlarm();
 
-  act(() => result.current.silence());
+  act(() => result.current.silenceAlarm());
   jest.advanceTimersByTime(12_000);
 
-  expect(vibrate).toHaveBeenCalledTimes(1);
+  expect(playVibration).toHaveBeenCalledTimes(1);
 });
 
 test('vibrates again for a new alert after silencing', () => {
-  const { rerender, result, vibrate } = renderAlarm();
-  act(() => result.current.silence());
+  const { rerender, result, playVibration } = renderAlarm();
+  act(() => result.current.silenceAlarm());
 
   rerender(['second', 'first']);
 
-  expect(vibrate).toHaveBeenCalledTimes(2);
+  expect(playVibration).toHaveBeenCalledTimes(2);
 });
 
-test("does not vibrate while the user's own Panic screen is open", () => {
-  expect(renderAlarm({ isScreenOpen: true }).vibrate).not.toHaveBeenCalled();
+test("does not playVibration while the user's own Panic screen is open", () => {
+  expect(renderAlarm({ isScreenOpen: true }).playVibration).not.toHaveBeenCalled();
 });

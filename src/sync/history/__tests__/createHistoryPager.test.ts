@@ -26,7 +26,7 @@ describe('createHistoryPager', () => {
     const events = createEvents(120);
     const pager = createHistoryPager(createPageSource(events), '');
 
-    await pager.resume();
+    await pager.resumeLoading();
     await pager.loadNextPage();
     await pager.loadNextPage();
 
@@ -37,7 +37,7 @@ describe('createHistoryPager', () => {
     const events = createEvents(500, (index) => (index % 2 ? 'Marta Gil' : 'Marta Ruiz'));
     const pager = createHistoryPager(createPageSource(events), 'marta gil');
 
-    await pager.resume();
+    await pager.resumeLoading();
 
     expect(pager.getPages().events).toHaveLength(PAGE_SIZE);
     expect(pager.getPages().status).toBe('has_more');
@@ -47,7 +47,7 @@ describe('createHistoryPager', () => {
     const events = createEvents(170, (index) => (index === 160 ? 'Marta Gil' : 'Marta Ruiz'));
     const pager = createHistoryPager(createPageSource(events), 'marta gil');
 
-    await pager.resume();
+    await pager.resumeLoading();
 
     expect(pager.getPages()).toMatchObject({ events: [events[160]], status: 'complete' });
   });
@@ -56,8 +56,8 @@ describe('createHistoryPager', () => {
     const fetchEvents = createPageSource(createEvents(500));
     const pager = createHistoryPager(fetchEvents, 'nobody');
 
-    const load = pager.resume();
-    pager.pause();
+    const load = pager.resumeLoading();
+    pager.pauseLoading();
     await load;
 
     expect(fetchEvents).toHaveBeenCalledTimes(1);
@@ -67,9 +67,9 @@ describe('createHistoryPager', () => {
     const events = createEvents(10);
     const pager = createHistoryPager(createPageSource(events), '');
 
-    const firstLoad = pager.resume();
-    pager.pause();
-    await Promise.all([firstLoad, pager.resume()]);
+    const firstLoad = pager.resumeLoading();
+    pager.pauseLoading();
+    await Promise.all([firstLoad, pager.resumeLoading()]);
 
     expect(pager.getPages().events).toEqual(events);
   });
@@ -78,7 +78,7 @@ describe('createHistoryPager', () => {
     const fetchEvents = createPageSource(createEvents(500));
     const pager = createHistoryPager(fetchEvents, '');
 
-    await Promise.all([pager.resume(), pager.loadNextPage()]);
+    await Promise.all([pager.resumeLoading(), pager.loadNextPage()]);
 
     expect(fetchEvents).toHaveBeenCalledTimes(1);
   });
@@ -87,12 +87,12 @@ describe('createHistoryPager', () => {
     const events = createEvents(70);
     const fetchEvents = createPageSource(events);
     const pager = createHistoryPager(fetchEvents, '');
-    await pager.resume();
+    await pager.resumeLoading();
     fetchEvents.mockRejectedValueOnce(new Error('query failed'));
     await pager.loadNextPage();
     expect(pager.getPages().status).toBe('failed');
 
-    await pager.resume();
+    await pager.resumeLoading();
 
     expect(pager.getPages()).toMatchObject({ events, status: 'complete' });
   });
