@@ -13,9 +13,9 @@ import { formatPhonePath } from './phoneParameters';
 
 export interface PhoneOptions {
   appearance?: 'dark' | 'light';
+  /** The phone's text size setting. */
+  fontScale?: number;
   language?: Language;
-  /** Multiplies every font size, including text that limits its scaling on a phone. */
-  textScale?: number;
   viewport?: { height: number; width: number };
 }
 
@@ -55,7 +55,7 @@ const ACTION_TIMEOUT_MS = 20_000;
 const ANIMATION_DELAY_MS = 450;
 
 async function openPage(browser: Browser, options: PhoneOptions): Promise<Page> {
-  const { appearance = 'dark', language = 'en', textScale = 1 } = options;
+  const { appearance = 'dark', language = 'en' } = options;
   const page = await browser.newPage({
     colorScheme: appearance,
     deviceScaleFactor: 2,
@@ -65,11 +65,6 @@ async function openPage(browser: Browser, options: PhoneOptions): Promise<Page> 
     viewport: options.viewport ?? { height: 844, width: 390 },
   });
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await page.addInitScript(`{
-    const sheet = new CSSStyleSheet();
-    sheet.replaceSync('body { text-size-adjust: ${textScale * 100}%; }');
-    document.adoptedStyleSheets.push(sheet);
-  }`);
   return page;
 }
 
@@ -84,9 +79,10 @@ export async function openPhone(
   page.on('pageerror', (error) => pageErrors.push(error));
   const network = createNetworkConditions();
   const proxy = await startFaultProxy(network);
-  const { appearance } = options;
+  const { appearance, fontScale } = options;
   await page.goto(
-    serverUrl + formatPhonePath({ appearance, installationId: 'driver', ports: proxy.ports }),
+    serverUrl +
+      formatPhonePath({ appearance, fontScale, installationId: 'driver', ports: proxy.ports }),
   );
 
   const passwordField = page.locator('input[type=password]');

@@ -3,6 +3,8 @@ import type { ServicePorts } from '../emulators/config';
 export interface PhoneParameters {
   /** `light` is saved as the app's preference before it starts. */
   appearance?: 'dark' | 'light';
+  /** The phone's text size setting. */
+  fontScale?: number;
   /** Selects the browser storage, so that a phone never opens the data of an earlier seed. */
   installationId: string;
   ports: ServicePorts;

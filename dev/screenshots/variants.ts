@@ -1,7 +1,7 @@
 import type { PhoneOptions } from '../browser/openPhone';
 
 export type Variant = Required<
-  Pick<PhoneOptions, 'appearance' | 'language' | 'textScale' | 'viewport'>
+  Pick<PhoneOptions, 'appearance' | 'language' | 'fontScale' | 'viewport'>
 > & {
   /** Such as `390-dark-en`; also the name of the output directory. */
   name: string;
@@ -14,9 +14,9 @@ const STANDARD_VARIANTS = [REGULAR_VIEWPORT, SMALL_VIEWPORT].flatMap((viewport) 
   (['dark', 'light'] as const).flatMap((appearance) =>
     (['en', 'es'] as const).map((language) => ({
       appearance,
+      fontScale: 1,
       language,
       name: `${viewport.width}-${appearance}-${language}`,
-      textScale: 1,
       viewport,
     })),
   ),
@@ -27,9 +27,9 @@ export const VARIANTS: Variant[] = [
   // The tightest layout: the smaller screen, the longer language and 1.5× text.
   {
     appearance: 'dark',
+    fontScale: 1.5,
     language: 'es',
     name: 'large-text',
-    textScale: 1.5,
     viewport: SMALL_VIEWPORT,
   },
 ];

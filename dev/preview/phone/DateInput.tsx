@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 
 import type { DatePickerProps } from '@/device';
 
+import { useTheme } from '@/context/ThemeContext';
+
 export function DateInput({
   label,
   maxDate,
@@ -9,6 +11,7 @@ export function DateInput({
   onChange,
   value,
 }: DatePickerProps): ReactElement {
+  const { colors, scheme } = useTheme();
   return (
     <input
       aria-label={label}
@@ -22,6 +25,7 @@ export function DateInput({
         }
       }}
       required
+      style={{ borderColor: colors.fieldBorder, color: colors.text, colorScheme: scheme }}
       type="date"
       value={value}
     />

@@ -61,10 +61,8 @@ body > [style*='safe-area-inset-top'] {
   box-sizing: border-box;
   height: 48px;
   padding: 0 12px;
-  border: 1px solid #4f6f8f;
+  border: 1px solid;
   border-radius: 8px;
-  background: #16213e;
-  color: #fff;
-  color-scheme: dark;
+  background: none;
   font: 16px Montserrat-Regular;
 }

@@ -1,0 +1,34 @@
+import type { ForwardRefRenderFunction } from 'react';
+import type { TextProps, TextStyle } from 'react-native';
+
+import { Dimensions, Text } from 'react-native';
+
+function formatPercentage(scale: number): string {
+  return `${scale * 100}%`;
+}
+
+/**
+ * Emulates a phone's text size setting, which react-native-web does not implement: the window
+ * reports `fontScale`, and text grows by it up to its `maxFontSizeMultiplier`. Chromium applies
+ * `text-size-adjust` only to a mobile page.
+ */
+export function applyFontScale(fontScale: number): void {
+  document.body.style.setProperty('text-size-adjust', formatPercentage(fontScale));
+
+  function setWindowFontScale(): void {
+    Dimensions.get('window').fontScale = fontScale;
+  }
+  setWindowFontScale();
+  Dimensions.addEventListener('change', setWindowFontScale);
+
+  const textComponent = Text as unknown as { render: ForwardRefRenderFunction<Text, TextProps> };
+  const renderText = textComponent.render;
+  textComponent.render = (props, ref) => {
+    const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
+    if (!maxScale) {
+      return renderText(props, ref);
+    }
+    const limit = { textSizeAdjust: formatPercentage(Math.min(fontScale, maxScale)) } as TextStyle;
+    return renderText({ ...props, style: [props.style, limit] }, ref);
+  };
+}
