@@ -2,4 +2,5 @@ export * from './createThemedStyles';
 export * from './format';
 export * from './timeFormatter';
 export * from './useExclusivePress';
+export * from './useIsShortScreen';
 export * from './useScreenReaderMessage';

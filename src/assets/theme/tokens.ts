@@ -93,6 +93,14 @@ export const typography = {
 } as const;
 export type TextVariant = keyof typeof typography;
 
+/** The limits of text scaling where larger text would take the space of the content. */
+export const maxFontScales = {
+  /** Two lines of a header's title then fit `sizes.header`. */
+  header: 1.2,
+  /** Banners and floating messages. */
+  overlay: 1.2,
+} as const;
+
 export const spacing = { lg: 16, md: 12, sm: 8, xl: 20, xs: 4, xxl: 24 } as const;
 
 export const radii = { card: 16, field: 8, full: 999, photo: 12, tag: 4 } as const;

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, Text } from 'react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo, Modal, Text } from 'react-native';
 
 import {
   BottomSheet,
   Button,
+  FloatingMessageHost,
   FloatingMessageProvider,
   PanicSlotContext,
   StackScreen,
@@ -49,13 +50,36 @@ describe('useFloatingMessage', () => {
     return <Button label="Save" onPress={() => showMessage({ title: 'Saved' })} />;
   }
 
-  function renderHost() {
-    return renderComponent(
+  function Host({ isSheetVisible = false }) {
+    return (
       <FloatingMessageProvider>
         <SaveButton />
-      </FloatingMessageProvider>,
+        <FloatingMessageHost />
+        <BottomSheet isVisible={isSheetVisible} onClose={jest.fn()} title="Deny" />
+      </FloatingMessageProvider>
     );
   }
+
+  function renderHost() {
+    return renderComponent(<Host />);
+  }
+
+  test('shows the message inside an open sheet', () => {
+    renderComponent(<Host isSheetVisible />);
+
+    fireEvent.press(screen.getByText('Save', { includeHiddenElements: true }));
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
+  });
+
+  test('keeps the message when its sheet closes', () => {
+    renderComponent(<Host isSheetVisible />);
+    fireEvent.press(screen.getByText('Save', { includeHiddenElements: true }));
+
+    screen.rerender(<Host />);
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
 
   test('shows the message only in its own provider', () => {
     const hosts = [renderHost(), renderHost()];

@@ -15,15 +15,22 @@ import { Icon } from './Icon';
 interface PillProps {
   icon?: IconComponent;
   label: string;
+  maxFontScale?: number;
   tone?: Tone;
 }
 
-export function Pill({ icon, label, tone = 'accent' }: PillProps): ReactElement {
+export function Pill({ icon, label, maxFontScale, tone = 'accent' }: PillProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={[styles.pill, { backgroundColor: getTint(colors[tone]) }]}>
       {icon && <Icon icon={icon} size={14} tone={tone} />}
-      <AppText style={styles.label} tone={tone} variant="caption" weight="semibold">
+      <AppText
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.label}
+        tone={tone}
+        variant="caption"
+        weight="semibold"
+      >
         {label}
       </AppText>
     </View>

@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '@/assets/theme';
+import { maxFontScales, spacing } from '@/assets/theme';
 import { createThemedStyles } from '@/utils';
 
 import { AppText, FadeIn, IconButton } from '../atoms';
 import { PanicSlotContext } from '../PanicSlotContext';
+import { FloatingMessageHost } from './FloatingMessageProvider';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -72,11 +73,18 @@ export function BottomSheet({
         >
           <View style={styles.header}>
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-            <AppText numberOfLines={5} role="heading" style={styles.fill} variant="header">
+            <AppText
+              maxFontSizeMultiplier={maxFontScales.header}
+              numberOfLines={5}
+              role="heading"
+              style={styles.fill}
+              variant="header"
+            >
               {title}
             </AppText>
             {panicSlots.header}
           </View>
+          <FloatingMessageHost />
           {isScrollable ? (
             <ScrollView contentContainerStyle={styles.body} keyboardShouldPersistTaps="handled">
               {children}

@@ -62,6 +62,7 @@ export function TabBar({ activeIndex, onSelect, tabs }: TabBarProps): ReactEleme
             <AppText
               allowFontScaling={false}
               numberOfLines={1}
+              style={styles.label}
               tone={tone}
               variant="caption"
               weight={isActive ? 'semibold' : 'regular'}
@@ -84,5 +85,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   indicator: { backgroundColor: colors.accent, borderRadius: radii.full, height: 3, width: '60%' },
   indicatorTrack: { alignItems: 'center', left: 0, position: 'absolute', top: 0 },
+  label: { letterSpacing: -0.4 },
   tab: { alignItems: 'center', flex: 1, gap: 2, paddingBottom: 6, paddingTop: 10 },
 }));

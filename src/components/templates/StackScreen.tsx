@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/assets/theme';
+import { maxFontScales, sizes, spacing } from '@/assets/theme';
 import { createThemedStyles } from '@/utils';
 
 import { AppText, IconButton } from '../atoms';
@@ -64,7 +64,12 @@ export function StackScreen({
         )}
         <View style={styles.title}>
           {title ? (
-            <AppText numberOfLines={2} role="heading" variant="header">
+            <AppText
+              maxFontSizeMultiplier={maxFontScales.header}
+              numberOfLines={2}
+              role="heading"
+              variant="header"
+            >
               {title}
             </AppText>
           ) : null}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { sizes, spacing } from '@/assets/theme';
+import { maxFontScales, sizes, spacing } from '@/assets/theme';
 import { createThemedStyles, formatNumber } from '@/utils';
 
 import { AppText } from '../atoms';
@@ -47,7 +47,7 @@ export function TabScreen({
       <View style={styles.fill}>
         {title ? (
           <View style={styles.header}>
-            <AppText role="heading" variant="title">
+            <AppText maxFontSizeMultiplier={maxFontScales.header} role="heading" variant="title">
               {title}
               {count !== undefined && (
                 <AppText tone="secondary" variant="title" weight="semibold">

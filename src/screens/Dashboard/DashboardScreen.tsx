@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { TabRouteProps } from '@/navigation/routes';
 
@@ -22,21 +22,18 @@ import { useDoubleExitMessage } from '@/hooks/visits';
 import { PanicControl } from '@/screens/Panic';
 import { SessionNotices } from '@/screens/Session';
 import { OpenWalkIns } from '@/screens/WalkIn';
+import { useIsShortScreen } from '@/utils';
 
 import { RecentActivity } from './RecentActivity';
-
-/** Below this window height, divided by the font scale, the counters and buttons shrink. */
-const MIN_REGULAR_HEIGHT = 720;
 
 export function DashboardScreen({ navigation }: TabRouteProps<'Dashboard'>): ReactElement {
   const { t } = useTranslation('dashboard');
   const { counts, siteName, syncStatus, user } = useDashboard();
-  const { fontScale, height } = useWindowDimensions();
+  const isCompact = useIsShortScreen();
   const [viewportHeight, setViewportHeight] = useState(0);
   const [summaryHeight, setSummaryHeight] = useState(Infinity);
   useDoubleExitMessage();
 
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
   const openAlerts = (): void => navigation.navigate('Alerts');
   const openInside = (): void => navigation.navigate('Inside');
   const badge = <SyncBadge {...syncStatus} onPress={() => navigation.navigate('PendingItems')} />;
@@ -57,7 +54,9 @@ export function DashboardScreen({ navigation }: TabRouteProps<'Dashboard'>): Rea
           style={styles.column}
           testID="dashboard-summary"
         >
-          {user && <DashboardHeader badge={badge} siteName={siteName} user={user} />}
+          {user && (
+            <DashboardHeader badge={badge} isCompact={isCompact} siteName={siteName} user={user} />
+          )}
           <SessionNotices />
           {syncStatus.isOffline && counts.visitorsInside === null && (
             <Notice icon={CloudOff} message={t('notDownloaded')} tone="warning" />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFloatingMessage } from '@/components';
+import { ScreenMessageHost, useFloatingMessage } from '@/components';
 import { PanicCountdown } from '@/components/organisms/panic';
 import { useRuntime, useStoreSelector } from '@/hooks/app';
 import { useOverlayFocus } from '@/hooks/panic';
@@ -39,6 +39,7 @@ export function PanicOverlay(): ReactElement {
           seconds={countdownSeconds}
         />
       )}
+      <ScreenMessageHost />
     </View>
   );
 }

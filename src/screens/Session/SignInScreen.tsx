@@ -3,29 +3,36 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing } from '@/assets/theme';
+import { maxFontScales, sizes, spacing } from '@/assets/theme';
 import { AppText, Button, Card, Logo, StackScreen } from '@/components';
 import { EmailField, PasswordField } from '@/components/organisms/session';
 import { useSignInForm } from '@/hooks/session';
+import { useIsShortScreen } from '@/utils';
 
 import { SignInFailureNotice } from './SignInFailureNotice';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['session', 'common']);
   const { control, failure, focusPassword, isSubmitting, submit } = useSignInForm();
+  const isShort = useIsShortScreen();
 
   return (
-    <StackScreen contentStyle={styles.content} hasPanicControl={false}>
+    <StackScreen
+      contentStyle={[styles.content, !isShort && styles.regularContent]}
+      hasPanicControl={false}
+    >
       <View style={styles.brand}>
-        <Logo />
-        <AppText role="heading" style={styles.name} variant="counter">
-          {t('common:appName')}
-        </AppText>
+        <View style={[styles.name, isShort && styles.shortName]}>
+          <Logo size={isShort ? sizes.touchTarget : undefined} />
+          <AppText maxFontSizeMultiplier={maxFontScales.header} role="heading" variant="counter">
+            {t('common:appName')}
+          </AppText>
+        </View>
         <AppText isCentered tone="secondary">
           {t('signIn.subtitle')}
         </AppText>
       </View>
-      <Card style={styles.card}>
+      <Card style={!isShort && styles.regularCard}>
         <EmailField control={control} onSubmit={focusPassword} />
         <PasswordField control={control} onSubmit={submit} />
         {failure && <SignInFailureNotice failure={failure} />}
@@ -40,12 +47,9 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   brand: { alignItems: 'center', gap: spacing.xs },
-  card: { gap: spacing.lg, padding: spacing.xxl },
-  content: {
-    gap: spacing.xxl,
-    justifyContent: 'center',
-    paddingBottom: sizes.header,
-    paddingHorizontal: spacing.xxl,
-  },
-  name: { marginTop: spacing.sm },
+  content: { gap: spacing.lg, justifyContent: 'center' },
+  name: { alignItems: 'center', gap: spacing.md },
+  regularCard: { gap: spacing.lg, padding: spacing.xxl },
+  regularContent: { gap: spacing.xxl, paddingBottom: sizes.header, paddingHorizontal: spacing.xxl },
+  shortName: { flexDirection: 'row' },
 });

@@ -39,7 +39,12 @@ export function ActionTiles({ isCompact, onPress }: ActionTilesProps): ReactElem
           )}
           <View style={styles.label}>
             {/* The limit keeps the longest word within a third of a narrow screen. */}
-            <AppText isCentered maxFontSizeMultiplier={1.35} variant="subtitle" weight="semibold">
+            <AppText
+              isCentered
+              maxFontSizeMultiplier={1.35}
+              variant={isCompact ? 'caption' : 'subtitle'}
+              weight="semibold"
+            >
               {t(`actions.${name}`)}
             </AppText>
           </View>

@@ -5,27 +5,35 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StaffMember } from '@domain';
 
-import { spacing } from '@/assets/theme';
+import { maxFontScales, spacing } from '@/assets/theme';
 
 import { AppText, Avatar } from '../../atoms';
 
 interface DashboardHeaderProps {
   badge: ReactNode;
+  /** Omits the avatar, which leaves the width to the name and the role. */
+  isCompact: boolean;
   /** Undefined until the site has been downloaded. */
   siteName: string | undefined;
   user: StaffMember;
 }
 
-export function DashboardHeader({ badge, siteName, user }: DashboardHeaderProps): ReactElement {
+export function DashboardHeader({
+  badge,
+  isCompact,
+  siteName,
+  user,
+}: DashboardHeaderProps): ReactElement {
   const { t } = useTranslation();
+  const textProps = { maxFontSizeMultiplier: maxFontScales.header, numberOfLines: 2 };
   return (
     <View style={styles.header}>
-      <Avatar name={user.displayName} size={48} />
+      {!isCompact && <Avatar name={user.displayName} size={48} />}
       <View style={styles.text}>
-        <AppText numberOfLines={2} role="heading" variant="header">
+        <AppText {...textProps} role="heading" variant="header">
           {siteName ?? t('appName')}
         </AppText>
-        <AppText numberOfLines={1} tone="secondary" variant="subtitle">
+        <AppText {...textProps} tone="secondary" variant="subtitle">
           {user.displayName} · {t(`roles.${user.role}`)}
         </AppText>
       </View>

@@ -9,6 +9,8 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { maxFontScales } from '@/assets/theme';
+
 import { Pill, PressableArea } from '../../atoms';
 
 const APPEARANCES = {
@@ -43,9 +45,9 @@ export function SyncBadge({
       onPress={onPress}
       style={styles.badge}
     >
-      <Pill icon={icon} label={label} tone={tone} />
+      <Pill icon={icon} label={label} maxFontScale={maxFontScales.header} tone={tone} />
     </PressableArea>
   );
 }
 
-const styles = StyleSheet.create({ badge: { justifyContent: 'center', maxWidth: '45%' } });
+const styles = StyleSheet.create({ badge: { justifyContent: 'center', maxWidth: '50%' } });

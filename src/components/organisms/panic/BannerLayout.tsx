@@ -4,6 +4,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScreenMessageHost } from '../FloatingMessageProvider';
+
 interface BannerLayoutProps {
   banners: ReactNode;
   children: ReactNode;
@@ -23,7 +25,10 @@ export function BannerLayout({ banners, children }: BannerLayoutProps): ReactEle
 
   return (
     <>
-      <SafeAreaInsetsContext value={screenInsets}>{children}</SafeAreaInsetsContext>
+      <SafeAreaInsetsContext value={screenInsets}>
+        {children}
+        <ScreenMessageHost />
+      </SafeAreaInsetsContext>
       <View
         onLayout={({ nativeEvent }) => setBannerHeight(nativeEvent.layout.height)}
         style={[styles.banners, { top: insets.top }]}

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, spacing } from '@/assets/theme';
+import { maxFontScales, radii, spacing } from '@/assets/theme';
 import { useTheme } from '@/context/ThemeContext';
 import { useScreenReaderMessage } from '@/utils';
 
@@ -19,9 +19,6 @@ interface PanicBannerProps extends Omit<StatusAppearance, 'titleTone'> {
   title: string;
 }
 
-// The banner takes its height from the screen under it.
-const MAX_FONT_SCALE = 1.2;
-
 export function PanicBanner({
   accessory,
   detail,
@@ -33,7 +30,11 @@ export function PanicBanner({
 }: PanicBannerProps): ReactElement {
   const { colors } = useTheme();
   const label = detail ? `${title}. ${detail}` : title;
-  const textProps = { maxFontSizeMultiplier: MAX_FONT_SCALE, numberOfLines: 2, tone: onFill };
+  const textProps = {
+    maxFontSizeMultiplier: maxFontScales.overlay,
+    numberOfLines: 2,
+    tone: onFill,
+  };
   useScreenReaderMessage(label);
 
   return (
