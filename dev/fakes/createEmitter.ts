@@ -1,6 +1,6 @@
 export interface Emitter<Value> {
-  removeAllListeners(): void;
   emit(value: Value): void;
+  removeAllListeners(): void;
   /** Returns the function that removes `listener`. */
   subscribe(listener: (value: Value) => void): () => void;
 }
@@ -8,8 +8,8 @@ export interface Emitter<Value> {
 export function createEmitter<Value>(): Emitter<Value> {
   const listeners = new Set<(value: Value) => void>();
   return {
-    removeAllListeners: () => listeners.clear(),
     emit: (value) => [...listeners].forEach((listener) => listener(value)),
+    removeAllListeners: () => listeners.clear(),
     subscribe(listener) {
       listeners.add(listener);
       return () => {

@@ -8,11 +8,11 @@ import { discardPhoto } from '@/sync/photos/capturePhoto';
 import { useRuntime } from './useRuntime';
 
 export interface DraftAccess<Values> {
+  /** Removes the draft and keeps its photos, which the outbox now owns. */
+  clearDraft(): void;
   /** Removes the draft and deletes its photos, except those that are queued for upload. */
   discardDraft(): void;
   readDraft(): Draft<Values> | undefined;
-  /** Removes the draft and keeps its photos, which the outbox now owns. */
-  clearDraft(): void;
   saveValues(values: Values, photoKeys?: string[]): void;
 }
 
@@ -25,12 +25,12 @@ export function useDraft<Values>(draftKey: string): DraftAccess<Values> {
       store.getState().drafts[draftKey] as Draft<Values> | undefined;
     const clearDraft = (): void => void store.dispatch(removeDraft(draftKey));
     return {
+      clearDraft,
       discardDraft() {
         readDraft()?.photoKeys.forEach((photoKey) => discardPhoto(runtime, photoKey));
         clearDraft();
       },
       readDraft,
-      clearDraft,
       saveValues(values, photoKeys = []) {
         // The store freezes what it holds, and a form library mutates its values.
         const draft = JSON.parse(JSON.stringify({ photoKeys, values })) as Draft;

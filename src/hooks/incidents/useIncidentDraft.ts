@@ -8,9 +8,9 @@ import { useDraft, useStoreSelector } from '@/hooks/app';
 const INCIDENT_DRAFT_KEY = 'incident';
 
 interface IncidentDraft {
+  clearDraft(): void;
   discardDraft(): void;
   readDraft(): IncidentValues | undefined;
-  clearDraft(): void;
   /** Removes the draft when `values` holds no input. */
   saveValues(values: IncidentValues): void;
 }

@@ -32,10 +32,10 @@ export interface Outbox {
   releaseItems(items: OutboxItem[]): void;
   /** Sends the failed items of an action again. */
   retryAction(actionId: string): void;
-  /** Skips every retry delay. */
-  skipRetryDelays(): void;
   /** Like `holdItems`, and resolves when `items` are on disk. On a failure, adds nothing and rejects. */
   saveHeldItems(items: OutboxItem[]): Promise<void>;
+  /** Skips every retry delay. */
+  skipRetryDelays(): void;
   stopSending(): void;
   /** Removes held `items` whose action did not happen. Ignores a storage failure. */
   withdrawItems(items: OutboxItem[]): Promise<void>;
@@ -179,8 +179,8 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
       getFailedItems(actionId).forEach(({ id }) => store.dispatch(resetOutboxError(id)));
       skipRetryDelays();
     },
-    skipRetryDelays,
     saveHeldItems,
+    skipRetryDelays,
     stopSending: () => queues.forEach((queue) => queue.stopSending()),
     withdrawItems,
   };

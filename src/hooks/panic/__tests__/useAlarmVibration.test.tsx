@@ -32,7 +32,7 @@ test('repeats the alarm while an alert is unanswered', () => {
 });
 
 test('stops when silenced', () => {
-  const { result, playVibration } = renderAlarm();
+  const { playVibration, result } = renderAlarm();
 
   act(() => result.current.silenceAlarm());
   jest.advanceTimersByTime(12_000);
@@ -41,7 +41,7 @@ test('stops when silenced', () => {
 });
 
 test('vibrates again for a new alert after silencing', () => {
-  const { rerender, result, playVibration } = renderAlarm();
+  const { playVibration, rerender, result } = renderAlarm();
   act(() => result.current.silenceAlarm());
 
   rerender(['second', 'first']);
