@@ -72,6 +72,15 @@ describe('useFloatingMessage', () => {
     expect(within(screen.UNSAFE_getByType(Modal)).getByText('Saved')).toBeOnTheScreen();
   });
 
+  test('removes an earlier message when a sheet opens', () => {
+    renderComponent(<Host />);
+    fireEvent.press(screen.getByText('Save'));
+
+    screen.rerender(<Host isSheetVisible />);
+
+    expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+  });
+
   test('keeps the message when its sheet closes', () => {
     renderComponent(<Host isSheetVisible />);
     fireEvent.press(screen.getByText('Save', { includeHiddenElements: true }));

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 
@@ -8,13 +8,9 @@ import { Notice } from './Notice';
 
 /** A failure shown above the action bar, where it is visible at any scroll position. */
 export function FooterNotice({ message, title }: { message: string; title: string }): ReactElement {
-  return (
-    <View style={styles.notice}>
-      <Notice message={message} title={title} tone="danger" />
-    </View>
-  );
+  return <Notice message={message} style={styles.notice} title={title} tone="danger" />;
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  notice: { borderRadius: 0, paddingHorizontal: spacing.lg },
 });

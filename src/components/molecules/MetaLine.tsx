@@ -1,20 +1,26 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Fragment, isValidElement } from 'react';
+import { isValidElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
-
 import { AppText } from '../atoms';
+
+const SEPARATOR_WIDTH = 12;
 
 /** Joins text and tags with middle dots, skips empty parts, and wraps. */
 export function MetaLine({ parts }: { parts: ReactNode[] }): ReactElement {
   return (
     <View style={styles.line}>
       {parts.filter(Boolean).map((part, index) => (
-        <Fragment key={index}>
+        <View key={index} style={styles.part}>
           {index > 0 && (
-            <AppText aria-hidden tone="secondary" variant="subtitle">
+            <AppText
+              aria-hidden
+              isCentered
+              style={styles.separator}
+              tone="secondary"
+              variant="subtitle"
+            >
               ·
             </AppText>
           )}
@@ -25,13 +31,16 @@ export function MetaLine({ parts }: { parts: ReactNode[] }): ReactElement {
               {part}
             </AppText>
           )}
-        </Fragment>
+        </View>
       ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { alignItems: 'center', columnGap: spacing.xs, flexDirection: 'row', flexWrap: 'wrap' },
+  line: { columnGap: SEPARATOR_WIDTH, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  part: { alignItems: 'center', flexDirection: 'row', flexShrink: 1 },
+  // The dot lies in the gap before its part, so it is clipped where the part starts a line.
+  separator: { marginLeft: -SEPARATOR_WIDTH, width: SEPARATOR_WIDTH },
   text: { flexShrink: 1 },
 });

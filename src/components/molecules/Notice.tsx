@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
@@ -30,6 +31,7 @@ interface NoticeProps {
   action?: ActionProps;
   icon?: IconComponent;
   message?: string;
+  style?: StyleProp<ViewStyle>;
   title?: string;
   tone?: Tone;
 }
@@ -39,6 +41,7 @@ export function Notice({
   action,
   icon,
   message,
+  style,
   title,
   tone = 'accent',
 }: NoticeProps): ReactElement {
@@ -48,7 +51,7 @@ export function Notice({
   );
 
   return (
-    <View style={[styles.notice, { backgroundColor: getTint(colors[tone]) }]}>
+    <View style={[styles.notice, { backgroundColor: getTint(colors[tone]) }, style]}>
       <Icon icon={icon ?? TONE_ICONS[tone]} tone={tone} />
       <View style={styles.content}>
         {title ? (

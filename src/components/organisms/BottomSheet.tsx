@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import X from 'lucide-react-native/icons/x';
-import { useContext } from 'react';
+import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,7 +11,7 @@ import { createThemedStyles } from '@/utils';
 
 import { AppText, FadeIn, IconButton } from '../atoms';
 import { PanicSlotContext } from '../PanicSlotContext';
-import { FloatingMessageHost } from './FloatingMessageProvider';
+import { FloatingMessageHost, useFloatingMessage } from './FloatingMessageProvider';
 
 export interface SheetProps {
   isVisible: boolean;
@@ -44,6 +44,14 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const panicSlots = useContext(PanicSlotContext);
+  const showMessage = useFloatingMessage();
+
+  // A message from before the sheet opened would cover its content.
+  useEffect(() => {
+    if (isVisible) {
+      showMessage(null);
+    }
+  }, [isVisible, showMessage]);
 
   if (!isVisible || panicSlots.areSheetsHidden) {
     return null;
