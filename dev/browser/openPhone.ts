@@ -24,7 +24,7 @@ export interface PhoneDriver {
   /** Runs `action` in the page, so it cannot use variables from the enclosing scope. */
   controlDevice<Result>(action: (device: FakeDeviceControls) => Result): Promise<Result>;
   /** Presses `control` for `durationMs`, as the panic control requires. */
-  hold(control: Locator, durationMs: number): Promise<void>;
+  holdControl(control: Locator, durationMs: number): Promise<void>;
   /** Holds, delays or fails single requests. */
   network: NetworkConditions;
   page: Page;
@@ -32,15 +32,13 @@ export interface PhoneDriver {
   pageErrors: Error[];
   receivePush(...parameters: Parameters<PhoneControls['receivePush']>): Promise<void>;
   /** Ends the process and starts the app again on the same storage. */
-  restart(): Promise<void>;
+  restartApp(): Promise<void>;
   runInBackground(durationMs: number): Promise<void>;
   /** Waits until a scanner is active. */
   scanCode(text: string): Promise<void>;
   setOffline(isOffline: boolean): Promise<void>;
   /** Resolves when the Sign-in screen has closed. */
   signIn(login: Credentials): Promise<void>;
-  /** The phone still reports a connection, but no request is answered until `setOffline`. */
-  stall(): void;
   /** Fills in and submits the Sign-in form without waiting for the result. */
   submitSignIn(login: Credentials): Promise<void>;
   takeScreenshot(path: string): Promise<void>;
@@ -107,7 +105,7 @@ export async function openPhone(
       const device = await page.evaluateHandle<FakeDeviceControls>('window.phone.device');
       return device.evaluate(action);
     },
-    async hold(control, durationMs) {
+    async holdControl(control, durationMs) {
       await control.hover();
       await page.mouse.down();
       await page.waitForTimeout(durationMs);
@@ -121,7 +119,7 @@ export async function openPhone(
         await getControls()
       ).evaluate((phone, values) => phone.receivePush(...values), parameters);
     },
-    async restart() {
+    async restartApp() {
       await page.reload();
     },
     async runInBackground(durationMs) {
@@ -142,7 +140,6 @@ export async function openPhone(
       await submitSignIn(login);
       await passwordField.waitFor({ state: 'hidden' });
     },
-    stall: () => network.setMode('stalled'),
     submitSignIn,
     async takeScreenshot(path) {
       await page.waitForTimeout(ANIMATION_DELAY_MS);

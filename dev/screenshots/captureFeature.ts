@@ -5,6 +5,7 @@ import { createI18n } from '@/assets/locales';
 import type { BrowserPreview } from '../browser/startBrowserPreview';
 import type { AdminConnection } from '../emulators/connectAdminSdk';
 import type { Feature } from './features';
+import type { Scenario } from './types';
 import type { Variant } from './variants';
 
 import { createOtherUsers } from '../browser/createOtherUsers';
@@ -20,7 +21,7 @@ export interface CaptureResult {
   sheetPaths: string[];
 }
 
-/** Runs every scenario of `feature`. A failed scenario leaves a `FAILED` screenshot. */
+/** Runs every scenario of `feature`. A failed one leaves a `FAILED` screenshot and stops no other. */
 export async function captureFeature(
   { admin, preview }: { admin: AdminConnection; preview: BrowserPreview },
   feature: Feature,
@@ -30,13 +31,17 @@ export async function captureFeature(
   const screenshotPaths: string[] = [];
   const { t } = createI18n(variant.language);
 
-  for (const [scenarioName, scenario] of Object.entries(feature.scenarios)) {
-    const label = `${feature.name}/${scenarioName} in ${variant.name}`;
+  function addFailure(scenarioName: string, error: unknown): void {
+    const cause = error instanceof Error ? error.stack : error;
+    failures.push(`${feature.name}/${scenarioName} in ${variant.name}: ${cause}`);
+  }
+
+  async function runScenario(scenarioName: string, scenario: Scenario): Promise<void> {
     const community = await seedCommunity(admin, { ...scenario.seedOptions, isUnique: true });
     const otherUsers = createOtherUsers(community);
     const phone = await preview.openPhone(variant);
 
-    async function capture(name: string): Promise<void> {
+    async function captureScreen(name: string): Promise<void> {
       const fileName = `${scenarioName}-${name}.png`;
       const screenshotPath = path.join(OUTPUT_DIRECTORY, variant.name, feature.name, fileName);
       await phone.takeScreenshot(screenshotPath);
@@ -44,15 +49,27 @@ export async function captureFeature(
     }
 
     try {
-      await scenario.run({ admin, capture, community, otherUsers, page: phone.page, phone, t });
+      await scenario.runSteps({
+        admin,
+        captureScreen,
+        community,
+        otherUsers,
+        page: phone.page,
+        phone,
+        t,
+      });
     } catch (error) {
-      failures.push(`${label}: ${error instanceof Error ? error.stack : error}`);
-      await capture('FAILED');
+      await captureScreen('FAILED');
+      throw error;
     } finally {
-      failures.push(...phone.pageErrors.map((error) => `${label}: uncaught ${error.stack}`));
+      phone.pageErrors.forEach((error) => addFailure(scenarioName, error));
       await phone.close();
       await deleteSiteRecords(admin.firestore, community.site.id);
     }
+  }
+
+  for (const [scenarioName, scenario] of Object.entries(feature.scenarios)) {
+    await runScenario(scenarioName, scenario).catch((error) => addFailure(scenarioName, error));
   }
 
   const sheetPaths = await writeContactSheets(preview.browser, {

@@ -10,7 +10,7 @@ import type { Community } from '../seed/types';
 export interface ScenarioContext {
   admin: AdminConnection;
   /** Saves the current screen as `<scenario>-<name>.png`. */
-  capture(name: string): Promise<void>;
+  captureScreen(name: string): Promise<void>;
   community: Community;
   otherUsers: OtherUsers;
   page: Page;
@@ -21,7 +21,7 @@ export interface ScenarioContext {
 
 /** Starts on a freshly seeded site, with the phone on the Sign-in screen. */
 export interface Scenario {
-  run(context: ScenarioContext): Promise<void>;
+  runSteps(context: ScenarioContext): Promise<void>;
   seedOptions?: Omit<SeedOptions, 'isUnique'>;
 }
 

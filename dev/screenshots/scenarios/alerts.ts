@@ -1,60 +1,71 @@
 import type { ScenarioContext, Scenarios } from '../types';
 
-async function openAlerts({ page, t }: ScenarioContext): Promise<void> {
-  await page.getByText(t('dashboard:sync.synced')).waitFor();
-  await page.getByRole('button', { name: t('dashboard:counters.activeAlerts') }).click();
+import {
+  captureWithText,
+  goBack,
+  pressButton,
+  pressRow,
+  signInAndSync,
+  waitForMessageToHide,
+  waitForText,
+} from '../steps';
+
+async function openAlerts(context: ScenarioContext): Promise<void> {
+  const { page, t } = context;
+  await pressRow(context, t('dashboard:counters.activeAlerts'));
   await page.getByRole('heading', { exact: true, name: t('alerts:title') }).waitFor();
 }
 
 export const scenarios: Scenarios = {
   empty: {
-    async run(context) {
-      const { capture, community, page, phone, t } = context;
-      await phone.signIn(community.logins.supervisor);
+    async runSteps(context) {
+      const { captureScreen, phone, t } = context;
+      await signInAndSync(context, 'supervisor');
       await openAlerts(context);
-      await capture('current');
+      await captureScreen('current');
+      await phone.receivePush({ alertId: 'x', kind: 'supervisor_alert', visitorName: '' }, true);
+      await captureWithText(context, 'review-gone', t('alerts:review.gone.title'));
+      await goBack(context);
       await phone.setOffline(true);
-      await page.getByRole('heading', { name: t('alerts:outdated.offline.title') }).waitFor();
-      await capture('offline');
+      await captureWithText(context, 'offline', t('alerts:outdated.offline.title'));
     },
     seedOptions: { isEmpty: true },
   },
   guard: {
-    async run(context) {
-      const { capture, community, otherUsers, phone } = context;
-      await otherUsers.raisePanic('secondGuard');
-      await phone.signIn(community.logins.guard);
+    async runSteps(context) {
+      await context.otherUsers.raisePanic('secondGuard');
+      await signInAndSync(context);
       await openAlerts(context);
-      await capture('read-only');
+      await context.captureScreen('read-only');
     },
   },
   supervisor: {
-    async run(context) {
-      const { capture, community, otherUsers, page, phone, t } = context;
-      const pressButton = (name: RegExp | string): Promise<void> =>
-        page.getByRole('button', { exact: true, name }).click();
+    async runSteps(context) {
+      const { captureScreen, otherUsers, phone, t } = context;
       await otherUsers.raisePanic('guard');
-      await phone.signIn(community.logins.supervisor);
-      await page.getByText(t('dashboard:sync.synced')).waitFor();
-      await capture('banner');
+      await signInAndSync(context, 'supervisor');
+      await captureScreen('banner');
 
       await openAlerts(context);
-      await capture('unanswered');
-      await pressButton(t('alerts:actions.resolve'));
-      await capture('confirm');
-      await pressButton(t('actions.cancel'));
-      await pressButton(t('alerts:actions.acknowledge'));
-      const message = page.getByText(t('alerts:messages.acknowledged'));
-      await message.waitFor();
-      await message.waitFor({ state: 'hidden' });
-      await capture('acknowledged');
+      await captureScreen('unanswered');
+      await pressButton(context, t('alerts:actions.resolve'));
+      await captureScreen('confirm');
+      await pressButton(context, t('actions.cancel'));
+      const action = { kind: 'status', status: 503 } as const;
+      phone.network.addRule({ action, target: 'acknowledgePanic', times: 1 });
+      await pressButton(context, t('alerts:actions.acknowledge'));
+      await waitForText(context, t('alerts:messages.failed'));
+      await captureScreen('failed');
+      await pressButton(context, t('alerts:actions.acknowledge'));
+      await waitForMessageToHide(context, t('alerts:messages.acknowledged'));
+      await captureScreen('acknowledged');
 
-      await pressButton(/Priya Nair/);
-      await capture('review');
+      await pressRow(context, 'Priya Nair');
+      await captureScreen('review');
       await phone.setOffline(true);
-      await capture('review-offline');
-      await pressButton(t('actions.back'));
-      await capture('offline');
+      await captureScreen('review-offline');
+      await goBack(context);
+      await captureScreen('offline');
     },
   },
 };

@@ -1,60 +1,63 @@
 import type { Scenarios } from '../types';
 
+import {
+  admitPass,
+  captureWithText,
+  pressButton,
+  pressRow,
+  refuseAuthRequests,
+  signInAndSync,
+  waitForMessageToHide,
+} from '../steps';
+
 export const scenarios: Scenarios = {
   empty: {
-    async run({ capture, community, page, phone, t }) {
-      await phone.signIn(community.logins.supervisor);
-      await page.getByRole('button', { name: t('dashboard:sync.synced') }).waitFor();
-      await capture('supervisor');
-      await page.getByRole('tab', { name: t('common:tabs.inside') }).click();
-      await capture('inside');
+    async runSteps(context) {
+      await signInAndSync(context);
+      await context.captureScreen('guard');
     },
     seedOptions: { isEmpty: true },
   },
-  firstDownload: {
-    async run({ capture, community, page, phone, t }) {
-      // The pass download and the listeners share one connection, which this leaves unanswered.
-      await page.route('**/Listen/**', () => undefined);
-      await phone.signIn(community.logins.guard);
-      await capture('loading');
-      await phone.setOffline(true);
-      await page.getByText(t('dashboard:notDownloaded')).waitFor();
-      await capture('offline');
-      await page.getByRole('tab', { name: t('common:tabs.inside') }).click();
-      await capture('inside-offline');
-    },
-  },
   guard: {
-    async run({ capture, community, page, phone, t }) {
-      await phone.signIn(community.logins.guard);
-      await page.getByRole('button', { name: t('dashboard:sync.synced') }).waitFor();
-      await capture('synced');
+    async runSteps(context) {
+      const { captureScreen, phone, t } = context;
+      await signInAndSync(context);
+      await captureScreen('synced');
       await phone.setOffline(true);
-      await capture('offline');
+      await captureScreen('offline');
 
-      await page.getByRole('button', { name: t('dashboard:actions.logExit') }).click();
-      await page
-        .getByRole('button', { name: /^Samuel Osei/ })
-        .last()
-        .click();
-      await page.getByRole('button', { name: t('visits:exit.confirm') }).click();
-      await page.getByRole('button', { name: t('dashboard:sync.pending', { count: 1 }) }).waitFor();
-      await capture('pending');
+      await pressButton(context, t('dashboard:actions.logExit'));
+      await pressRow(context, 'Samuel Osei');
+      await pressButton(context, t('visits:exit.confirm'));
+      await captureWithText(context, 'pending', t('dashboard:sync.pending', { count: 1 }));
 
       phone.network.addRule({
         action: { code: 'invalid-argument', kind: 'error' },
         target: 'closeVisit',
       });
       await phone.setOffline(false);
-      await page.getByRole('button', { name: t('dashboard:sync.failed', { count: 1 }) }).waitFor();
-      await capture('failed');
+      await captureWithText(context, 'failed', t('dashboard:sync.failed', { count: 1 }));
+    },
+  },
+  paused: {
+    async runSteps(context) {
+      const { community, phone, t } = context;
+      const { qrText, visitorName } = community.passes.single;
+      await signInAndSync(context);
+      await phone.setOffline(true);
+      await admitPass(context, qrText);
+      await waitForMessageToHide(context, t('gate:admission.admitted', { name: visitorName }));
+      await refuseAuthRequests(context, /\/v1\/token/, 'TOKEN_EXPIRED');
+      const action = { code: 'unauthenticated', kind: 'error' } as const;
+      phone.network.addRule({ action, target: 'admitVisit' });
+      await phone.setOffline(false);
+      await captureWithText(context, 'needs-password', t('session:notices.passwordTitle'));
     },
   },
   supervisor: {
-    async run({ capture, community, page, phone, t }) {
-      await phone.signIn(community.logins.supervisor);
-      await page.getByRole('button', { name: t('dashboard:sync.synced') }).waitFor();
-      await capture('synced');
+    async runSteps(context) {
+      await signInAndSync(context, 'supervisor');
+      await context.captureScreen('synced');
     },
   },
 };

@@ -1,41 +1,35 @@
-import type { Scenarios } from '../types';
+import type { ScenarioContext, Scenarios } from '../types';
 
-type Context = Parameters<Scenarios[string]['run']>[0];
+import {
+  captureWithText,
+  goBack,
+  pressButton,
+  signInAndSync,
+  waitForMessageToHide,
+  waitForText,
+} from '../steps';
 
-function pressButton({ page }: Context, name: string): Promise<void> {
-  return page.getByRole('button', { exact: true, name }).last().click();
-}
-
-async function openScanner(context: Context): Promise<void> {
+async function openScanner(context: ScenarioContext): Promise<void> {
   await pressButton(context, context.t('dashboard:actions.scan'));
-}
-
-async function signInAndSync({ community, page, phone, t }: Context): Promise<void> {
-  await phone.signIn(community.logins.guard);
-  await page.getByText(t('dashboard:sync.synced')).waitFor();
-}
-
-async function captureWithText(context: Context, name: string, text: string): Promise<void> {
-  await context.page.getByText(text).filter({ visible: true }).first().waitFor();
-  await context.capture(name);
 }
 
 /** Scans `code`, captures the result once `text` shows, and returns to the Scanner. */
 async function captureResult(
-  context: Context,
+  context: ScenarioContext,
   name: string,
   code: string,
   text: string,
 ): Promise<void> {
   await context.phone.scanCode(code);
-  await captureWithText(context, name, text);
-  await pressButton(context, context.t('actions.back'));
+  await waitForText(context, text);
+  await context.captureScreen(name);
+  await goBack(context);
 }
 
 export const scenarios: Scenarios = {
   admissible: {
-    async run(context) {
-      const { capture, community, page, phone, t } = context;
+    async runSteps(context) {
+      const { captureScreen, community, page, phone, t } = context;
       const { passes } = community;
       const validPass = t('gate:banner.validPass');
       await signInAndSync(context);
@@ -52,15 +46,18 @@ export const scenarios: Scenarios = {
       await pressButton(context, t('gate:actions.admit'));
       await captureWithText(context, 'invalid-input', t('gate:vehicle.invalidPlate'));
       await pressButton(context, t('gate:actions.deny'));
-      await capture('deny');
+      await captureScreen('deny');
+      await pressButton(context, t('panic:title'));
+      await captureWithText(context, 'message-in-sheet', t('panic:control.tapHint'));
+      await waitForMessageToHide(context, t('panic:control.tapHint'));
       await pressButton(context, t('actions.close'));
-      await pressButton(context, t('actions.back'));
+      await goBack(context);
 
       phone.network.addRule({ action: { kind: 'hold' }, target: 'validatePass' });
       await phone.scanCode(passes.photoRequired.qrText);
       await captureWithText(context, 'checking', passes.photoRequired.visitorName);
       await captureWithText(context, 'offline', t('gate:banner.verifiedOffline'));
-      await pressButton(context, t('actions.back'));
+      await goBack(context);
 
       await phone.scanCode(passes.temporary.qrText);
       await phone.controlDevice(
@@ -71,12 +68,12 @@ export const scenarios: Scenarios = {
     },
   },
   camera: {
-    async run(context) {
+    async runSteps(context) {
       const { phone, t } = context;
       await signInAndSync(context);
       await openScanner(context);
       await pressButton(context, t('gate:scanner.torch'));
-      await context.capture('torch');
+      await context.captureScreen('torch');
       await phone.controlDevice((device) => device.scanner.emitError());
       await captureWithText(context, 'error', t('gate:camera.errorTitle'));
       await pressButton(context, t('actions.retry'));
@@ -91,7 +88,7 @@ export const scenarios: Scenarios = {
     },
   },
   rejected: {
-    async run(context) {
+    async runSteps(context) {
       const { community, page, phone, t } = context;
       const { invalidCodes, passes } = community;
       const recorded = t('gate:denial.recorded');
@@ -101,9 +98,14 @@ export const scenarios: Scenarios = {
       await captureResult(context, 'expired', passes.expired.qrText, recorded);
       await captureResult(context, 'not-yet-valid', passes.notYetValid.qrText, recorded);
       await captureResult(context, 'revoked', passes.revoked.qrText, recorded);
+      await captureResult(context, 'forged', invalidCodes.forged.qrText, recorded);
       await captureResult(context, 'wrong-site', invalidCodes.foreign.qrText, recorded);
 
       await pressButton(context, t('gate:scanner.typeCode'));
+      await context.captureScreen('type-code');
+      await page.getByLabel(t('gate:code.label'), { exact: true }).fill('ABC');
+      await pressButton(context, t('gate:code.check'));
+      await captureWithText(context, 'short-code', t('gate:code.wrongLength', { length: 3 }));
       await page.getByLabel(t('gate:code.label'), { exact: true }).fill('ABCD-2345');
       await pressButton(context, t('gate:code.check'));
       await captureWithText(context, 'mistyped', recorded);

@@ -7,6 +7,7 @@ import { DAY_MS, MINUTE_MS } from '@domain';
 import type { ScenarioContext, Scenarios } from '../types';
 
 import { getReference } from '../../../functions/src/records';
+import { goBack, openTab, pressRow } from '../steps';
 
 async function addEvent(
   { admin, community }: ScenarioContext,
@@ -26,14 +27,6 @@ async function addEvent(
   });
 }
 
-async function openHistory({ page, t }: ScenarioContext): Promise<void> {
-  await page.getByRole('tab', { name: t('tabs.history') }).click();
-}
-
-async function pressButton({ page }: ScenarioContext, name: string): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
-}
-
 async function scrollToEnd({ page, t }: ScenarioContext): Promise<void> {
   const scrollTimer = setInterval(() => void page.mouse.wheel(0, 2000), 200);
   try {
@@ -47,8 +40,8 @@ async function scrollToEnd({ page, t }: ScenarioContext): Promise<void> {
 
 export const scenarios: Scenarios = {
   detail: {
-    async run(context) {
-      const { capture, community, page, phone, t } = context;
+    async runSteps(context) {
+      const { captureScreen, community, page, phone } = context;
       await addEvent(context, {
         approval: 'override',
         at: Date.now() - 2 * MINUTE_MS,
@@ -62,55 +55,55 @@ export const scenarios: Scenarios = {
       const { visitorName } = community.passes.longName;
       await addEvent(context, { movement: 'denied', reason: 'identity_mismatch', visitorName });
       await phone.signIn(community.logins.guard);
-      await openHistory(context);
+      await openTab(context, 'history');
       await page.getByRole('button', { name: visitorName }).first().waitFor();
-      await capture('rows');
-      await pressButton(context, 'Daniel Okafor');
-      await capture('override');
-      await pressButton(context, t('actions.back'));
-      await pressButton(context, visitorName);
-      await capture('denied');
+      await captureScreen('rows');
+      await pressRow(context, 'Daniel Okafor');
+      await captureScreen('override');
+      await goBack(context);
+      await pressRow(context, visitorName);
+      await captureScreen('denied');
     },
   },
   empty: {
-    async run(context) {
+    async runSteps(context) {
       await context.phone.signIn(context.community.logins.guard);
-      await openHistory(context);
+      await openTab(context, 'history');
       await context.page.getByText(context.t('history:list.emptyHint')).waitFor();
-      await context.capture('log');
+      await context.captureScreen('log');
       context.phone.network.addRule({ action: { kind: 'hold' }, target: 'channel' });
       await context.page.getByRole('searchbox').fill('marta');
-      await context.capture('loading');
+      await context.captureScreen('loading');
       await context.page.getByText(context.t('history:list.failedTitle')).waitFor();
-      await context.capture('failed');
+      await context.captureScreen('failed');
     },
     seedOptions: { isEmpty: true },
   },
   list: {
-    async run(context) {
-      const { capture, community, page, phone, t } = context;
+    async runSteps(context) {
+      const { captureScreen, community, page, phone, t } = context;
       await addEvent(context, { at: Date.now() - 20 * DAY_MS, visitorName: 'Inés de la Peña' });
       await phone.signIn(community.logins.guard);
-      await openHistory(context);
+      await openTab(context, 'history');
       await page.getByRole('heading', { name: t('time.today') }).waitFor();
-      await capture('all');
+      await captureScreen('all');
       await scrollToEnd(context);
-      await capture('end');
+      await captureScreen('end');
       await page.getByRole('searchbox').fill('pena');
       await page.getByText(t('history:list.end')).waitFor();
-      await capture('search');
-      await pressButton(context, t('history:filters.date'));
-      await capture('dates');
+      await captureScreen('search');
+      await pressRow(context, t('history:filters.date'));
+      await captureScreen('dates');
       await page.getByRole('radio', { name: t('history:customRange.title') }).click();
-      await capture('range');
-      await pressButton(context, t('history:customRange.apply'));
+      await captureScreen('range');
+      await pressRow(context, t('history:customRange.apply'));
       await page.getByRole('searchbox').fill('nobody');
       await page.getByText(t('history:list.noMatches')).waitFor();
-      await capture('no-matches');
-      await pressButton(context, t('history:filters.clear'));
+      await captureScreen('no-matches');
+      await pressRow(context, t('history:filters.clear'));
       await phone.setOffline(true);
       await page.getByText(t('history:list.offlineMessage')).waitFor();
-      await capture('offline');
+      await captureScreen('offline');
     },
   },
 };

@@ -1,32 +1,22 @@
-import type { Scenarios } from '../types';
+import type { ScenarioContext, Scenarios } from '../types';
 
-type ScenarioContext = Parameters<Scenarios[string]['run']>[0];
+import { findRecords, getCollection } from '../../../functions/src/records';
+import {
+  captureWithText,
+  goBack,
+  openTab,
+  pressButton,
+  pressRow,
+  signInAndSync,
+  waitForMessageToHide,
+  waitForText,
+} from '../steps';
 
 const LONG_TITLE =
   'Delivery truck reversed into the barrier at the north service entrance and left before anybody could take down its plate';
 
-function pressButton({ page }: ScenarioContext, name: RegExp | string): Promise<void> {
-  return page.getByRole('button', { exact: true, name }).click();
-}
-
 function selectRadio({ page }: ScenarioContext, name: string): Promise<void> {
   return page.getByRole('radio', { exact: true, name }).click();
-}
-
-async function captureWhenVisible(
-  { capture, page }: ScenarioContext,
-  text: string,
-  name: string,
-): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().scrollIntoViewIfNeeded();
-  await capture(name);
-}
-
-async function openList(context: ScenarioContext, role: 'guard' | 'supervisor'): Promise<void> {
-  const { community, page, phone, t } = context;
-  await phone.signIn(community.logins[role]);
-  await page.getByText(t('dashboard:sync.synced')).waitFor();
-  await page.getByRole('tab', { name: t('tabs.incidents') }).click();
 }
 
 async function fillForm(context: ScenarioContext): Promise<void> {
@@ -46,65 +36,134 @@ async function fillForm(context: ScenarioContext): Promise<void> {
 
 export const scenarios: Scenarios = {
   empty: {
-    async run(context) {
+    async runSteps(context) {
       const { phone, t } = context;
-      await openList(context, 'guard');
-      await captureWhenVisible(context, t('incidents:list.emptyTitle'), 'list');
+      await signInAndSync(context);
+      await openTab(context, 'incidents');
+      await captureWithText(context, 'list', t('incidents:list.emptyTitle'));
       await phone.updateSettings({ permissions: { camera: 'granted', location: 'denied' } });
       await pressButton(context, t('incidents:list.new'));
-      await captureWhenVisible(context, t('incidents:form.heading'), 'form');
+      await captureWithText(context, 'form', t('incidents:form.heading'));
       await pressButton(context, t('incidents:form.save'));
-      await captureWhenVisible(context, t('incidents:form.titleRequired'), 'errors');
-      await captureWhenVisible(context, t('incidents:location.denied.hint'), 'location-denied');
+      await captureWithText(context, 'errors', t('incidents:form.titleRequired'));
+      await captureWithText(context, 'location-denied', t('incidents:location.denied.hint'));
       await phone.receivePush({ incidentId: 'x', kind: 'high_severity_incident', title: '' }, true);
-      await captureWhenVisible(context, t('incidents:detail.notFoundTitle'), 'not-found');
+      await captureWithText(context, 'not-found', t('incidents:detail.notFoundTitle'));
     },
     seedOptions: { isEmpty: true },
   },
+  failures: {
+    async runSteps(context) {
+      const { phone, t } = context;
+      await signInAndSync(context);
+      await openTab(context, 'incidents');
+      await phone.controlDevice(({ location }) => void (location.result = 'hang'));
+      await pressButton(context, t('incidents:list.new'));
+      await captureWithText(context, 'locating', t('incidents:location.locating.hint'));
+      await goBack(context);
+      await phone.controlDevice(({ location }) => void (location.result = null));
+      await pressButton(context, t('incidents:list.new'));
+      await captureWithText(context, 'no-gps', t('incidents:location.no_fix.hint'));
+
+      await fillForm(context);
+      await phone.controlDevice(
+        ({ storage }) => void storage.addFault({ kind: 'full', operation: 'write' }),
+      );
+      await pressButton(context, t('incidents:form.save'));
+      await captureWithText(context, 'storage', t('incidents:form.storageFailedTitle'));
+    },
+  },
+  refused: {
+    async runSteps(context) {
+      const { captureScreen, phone, t } = context;
+      await signInAndSync(context);
+      await openTab(context, 'incidents');
+      await pressButton(context, t('incidents:list.new'));
+      await fillForm(context);
+      phone.network.addRule({
+        action: { code: 'invalid-argument', kind: 'error' },
+        target: 'commit',
+      });
+      await pressButton(context, t('incidents:form.save'));
+      await waitForMessageToHide(context, t('incidents:form.saved'));
+      await waitForText(context, t('incidents:upload.failed.label'));
+      await captureScreen('list');
+      await pressRow(context, LONG_TITLE);
+      await captureWithText(context, 'detail', t('incidents:upload.review'));
+    },
+  },
   report: {
-    async run(context) {
+    async runSteps(context) {
       const { page, phone, t } = context;
-      await openList(context, 'supervisor');
+      await signInAndSync(context, 'supervisor');
+      await openTab(context, 'incidents');
       await phone.setOffline(true);
       await pressButton(context, t('incidents:list.new'));
       await fillForm(context);
-      await captureWhenVisible(context, t('incidents:draft.discard'), 'filled');
-      await pressButton(context, t('actions.back'));
-      await captureWhenVisible(context, t('incidents:draft.continue'), 'list-with-draft');
+      await captureWithText(context, 'filled', t('incidents:draft.discard'));
+      await goBack(context);
+      await captureWithText(context, 'list-with-draft', t('incidents:draft.continue'));
       await pressButton(context, t('incidents:list.new'));
-      await captureWhenVisible(context, t('incidents:draft.restored'), 'restored');
+      await captureWithText(context, 'restored', t('incidents:draft.restored'));
       await pressButton(context, t('incidents:draft.discard'));
-      await captureWhenVisible(context, t('incidents:draft.discardTitle'), 'discard');
+      await captureWithText(context, 'discard', t('incidents:draft.discardTitle'));
       await pressButton(context, t('incidents:draft.keep'));
       await pressButton(context, t('incidents:form.save'));
-      await captureWhenVisible(context, t('incidents:list.offline'), 'list-pending');
+      await captureWithText(context, 'list-pending', t('incidents:list.offline'));
       await page.getByRole('button', { name: LONG_TITLE }).last().click();
-      await captureWhenVisible(context, t('incidents:upload.pending.message'), 'detail-pending');
+      await captureWithText(context, 'detail-pending', t('incidents:upload.pending.message'));
+    },
+  },
+  stale: {
+    async runSteps(context) {
+      const { admin, community, otherUsers, phone, t } = context;
+      const title = 'Forced door at the gym';
+      const [incident] = await findRecords(
+        getCollection(admin.firestore, 'incidents')
+          .where('siteId', '==', community.site.id)
+          .where('title', '==', title),
+      );
+      await signInAndSync(context, 'supervisor');
+      await openTab(context, 'incidents');
+      await pressRow(context, title);
+      await captureWithText(context, 'open', t('incidents:status.actions.in_progress'));
+      const releaseRequest = phone.network.addRule({
+        action: { kind: 'hold' },
+        target: 'updateIncidentStatus',
+      });
+      await pressButton(context, t('incidents:status.actions.in_progress'));
+      await otherUsers.callFunction('admin', 'updateIncidentStatus', {
+        incidentId: incident?.id ?? '',
+        status: 'in_progress',
+      });
+      releaseRequest();
+      await captureWithText(context, 'change', t('incidents:status.failures.stale.title'));
     },
   },
   status: {
-    async run(context) {
+    async runSteps(context) {
       const { page, phone, t } = context;
-      await openList(context, 'supervisor');
-      await captureWhenVisible(context, 'Forced door at the gym', 'list');
-      await pressButton(context, /^Cut fence by the pool/);
-      await captureWhenVisible(context, t('incidents:status.noteRequired'), 'in-progress');
+      await signInAndSync(context, 'supervisor');
+      await openTab(context, 'incidents');
+      await captureWithText(context, 'list', 'Forced door at the gym');
+      await pressRow(context, 'Cut fence by the pool');
+      await captureWithText(context, 'in-progress', t('incidents:status.noteRequired'));
       await page.getByRole('textbox').fill('Both panels replaced.');
       const removeRule = phone.network.addRule({
         action: { kind: 'status', status: 503 },
         target: 'updateIncidentStatus',
       });
       await pressButton(context, t('incidents:status.actions.resolved'));
-      await captureWhenVisible(context, t('incidents:status.failures.transient.title'), 'failed');
+      await captureWithText(context, 'failed', t('incidents:status.failures.transient.title'));
       removeRule();
       await pressButton(context, t('incidents:status.actions.resolved'));
-      await captureWhenVisible(context, t('incidents:status.changed.resolved'), 'resolved');
+      await captureWithText(context, 'resolved', t('incidents:status.changed.resolved'));
       await pressButton(context, t('incidents:status.actions.closed'));
-      await captureWhenVisible(context, t('incidents:status.closeTitle'), 'confirm-close');
+      await captureWithText(context, 'confirm-close', t('incidents:status.closeTitle'));
       await pressButton(context, t('actions.cancel'));
-      await pressButton(context, t('actions.back'));
+      await goBack(context);
       await selectRadio(context, t('incidentStatuses.in_progress'));
-      await captureWhenVisible(context, t('incidents:list.emptyFilterHint'), 'empty-filter');
+      await captureWithText(context, 'empty-filter', t('incidents:list.emptyFilterHint'));
     },
   },
 };

@@ -1,12 +1,7 @@
 import type { ScenarioContext, Scenarios } from '../types';
 
 import { findRecords, getCollection } from '../../../functions/src/records';
-
-const HOLD_MS = 1200;
-
-async function holdPanic({ page, phone, t }: ScenarioContext): Promise<void> {
-  await phone.hold(page.getByRole('button', { exact: true, name: t('panic:title') }), HOLD_MS);
-}
+import { captureWithText, goBack, holdPanic, pressButton, signInAndSync } from '../steps';
 
 async function waitForHeading({ page }: ScenarioContext, name: string): Promise<void> {
   await page.getByRole('heading', { exact: true, name }).waitFor();
@@ -14,46 +9,44 @@ async function waitForHeading({ page }: ScenarioContext, name: string): Promise<
 
 export const scenarios: Scenarios = {
   delivery: {
-    async run(context) {
-      const { admin, capture, community, otherUsers, page, phone, t } = context;
-      await phone.signIn(community.logins.guard);
-      await page.getByText(t('dashboard:sync.synced')).waitFor();
+    async runSteps(context) {
+      const { admin, captureScreen, community, otherUsers, page, phone, t } = context;
+      await signInAndSync(context);
       await page.getByRole('button', { exact: true, name: t('panic:title') }).click();
-      await capture('tap');
+      await captureScreen('tap');
 
       await phone.setOffline(true);
       await holdPanic(context);
-      await capture('countdown');
+      await captureScreen('countdown');
       await waitForHeading(context, t('panic:status.queued'));
-      await capture('queued');
-      await page.getByRole('button', { name: t('actions.back') }).click();
-      await capture('queued-banner');
+      await captureScreen('queued');
+      await goBack(context);
+      await captureScreen('queued-banner');
 
       await page.getByRole('button', { name: t('panic:banner.own') }).click();
       await phone.setOffline(false);
       await page.getByText(t('panic:detail.reached', { count: 2 })).waitFor();
-      await capture('sent');
+      await captureScreen('sent');
 
       const alerts = getCollection(admin.firestore, 'panicAlerts');
       const [alert] = await findRecords(alerts.where('siteId', '==', community.site.id));
       const request = { alertId: alert?.id ?? '' };
       await otherUsers.callFunction('supervisor', 'acknowledgePanic', request);
       await waitForHeading(context, t('panic:status.acknowledged'));
-      await capture('acknowledged');
+      await captureScreen('acknowledged');
       await otherUsers.callFunction('supervisor', 'resolvePanic', request);
       await waitForHeading(context, t('panic:status.resolved'));
-      await capture('resolved');
+      await captureScreen('resolved');
     },
   },
   locked: {
-    async run(context) {
-      const { admin, capture, community, otherUsers, page, phone, t } = context;
+    async runSteps(context) {
+      const { admin, captureScreen, community, otherUsers, page, phone, t } = context;
       const { logins } = community;
       for (const { userId } of [logins.supervisor, logins.admin]) {
         await admin.firestore.doc(`devPushFailures/${userId}`).set({ mode: 'undelivered' });
       }
-      await phone.signIn(logins.guard);
-      await page.getByText(t('dashboard:sync.synced')).waitFor();
+      await signInAndSync(context);
       await phone.updateSettings({
         biometrics: 'cancelled',
         permissions: { camera: 'granted', location: 'denied' },
@@ -61,13 +54,32 @@ export const scenarios: Scenarios = {
       await phone.runInBackground(360_000);
       await otherUsers.raisePanic('secondGuard');
       await page.getByText(t('panic:banner.locked')).waitFor();
-      await capture('banner');
+      await captureScreen('banner');
 
       await holdPanic(context);
       await page.getByText(t('panic:detail.unreached')).waitFor();
-      await capture('unreached');
-      await page.getByRole('button', { name: t('actions.back') }).click();
-      await capture('two-banners');
+      await captureScreen('unreached');
+      await goBack(context);
+      await captureScreen('two-banners');
+    },
+  },
+  paused: {
+    async runSteps(context) {
+      const { admin, captureScreen, community, phone, t } = context;
+      await signInAndSync(context);
+      await holdPanic(context);
+      await pressButton(context, t('actions.cancel'));
+      await captureWithText(context, 'cancelled', t('panic:countdown.cancelled'));
+
+      phone.network.addRule({ action: { kind: 'hold' }, target: 'commit' });
+      await holdPanic(context);
+      await waitForHeading(context, t('panic:status.sending'));
+      await captureScreen('sending');
+      await admin.firestore
+        .doc(`users/${community.logins.guard.userId}`)
+        .update({ disabled: true });
+      await waitForHeading(context, t('panic:status.paused'));
+      await captureScreen('not-sent');
     },
   },
 };

@@ -1,8 +1,6 @@
 import type { ScenarioContext, Scenarios } from '../types';
 
-async function pressButton({ page }: ScenarioContext, name: string): Promise<void> {
-  await page.getByRole('button', { name }).first().click();
-}
+import { captureWithText, goBack, openTab, pressRow, waitForMessageToHide } from '../steps';
 
 async function waitForButton({ page }: ScenarioContext, name: string): Promise<void> {
   await page.getByRole('button', { name }).first().waitFor();
@@ -10,67 +8,76 @@ async function waitForButton({ page }: ScenarioContext, name: string): Promise<v
 
 // A short screen has no recent activity on the Dashboard.
 async function openEvent(context: ScenarioContext, visitorName: string): Promise<void> {
-  await context.page.getByRole('tab', { name: context.t('tabs.history') }).click();
-  await pressButton(context, visitorName);
+  await openTab(context, 'history');
+  await pressRow(context, visitorName);
 }
 
 export const scenarios: Scenarios = {
   entry: {
-    async run(context) {
-      const { capture, community, page, phone, t } = context;
+    async runSteps(context) {
+      const { captureScreen, community, page, phone, t } = context;
       const { qrText, visitorName } = community.passes.photoRequired;
       await phone.signIn(community.logins.guard);
-      await pressButton(context, t('dashboard:actions.scan'));
+      await pressRow(context, t('dashboard:actions.scan'));
       await phone.scanCode(qrText);
       await phone.updateSettings({ permissions: { camera: 'denied', location: 'granted' } });
-      await pressButton(context, t('photos:field.take'));
+      await pressRow(context, t('photos:field.take'));
       await page.getByRole('button', { name: t('actions.openSettings') }).scrollIntoViewIfNeeded();
-      await capture('permission');
+      await captureScreen('permission');
       await phone.updateSettings({ permissions: { camera: 'granted', location: 'granted' } });
-      await pressButton(context, t('photos:field.take'));
+      await pressRow(context, t('photos:field.take'));
       await waitForButton(context, t('photos:view'));
-      await capture('taken');
-      await pressButton(context, t('photos:view'));
-      await capture('viewer');
-      await pressButton(context, t('photos:viewer.zoomIn'));
-      await capture('zoomed');
-      await pressButton(context, t('actions.back'));
+      await captureScreen('taken');
+      await pressRow(context, t('photos:view'));
+      await captureScreen('viewer');
+      await pressRow(context, t('photos:viewer.zoomIn'));
+      await captureScreen('zoomed');
+      await goBack(context);
 
       const releaseUpload = phone.network.addRule({
         action: { kind: 'hold' },
         target: 'photoUpload',
       });
-      await pressButton(context, t('gate:actions.admit'));
+      await pressRow(context, t('gate:actions.admit'));
+      await waitForMessageToHide(context, t('gate:admission.admitted', { name: visitorName }));
       await openEvent(context, visitorName);
       await waitForButton(context, t('photos:view'));
-      await capture('detail');
-      await pressButton(context, t('actions.back'));
+      await captureScreen('detail');
+      await goBack(context);
+      await openTab(context, 'inside');
+      await pressRow(context, visitorName);
+      await waitForButton(context, t('photos:view'));
+      await captureScreen('exit');
+      await goBack(context);
       releaseUpload();
-      await page.getByRole('tab', { name: t('tabs.dashboard') }).click();
+      await openTab(context, 'dashboard');
       await waitForButton(context, t('dashboard:sync.synced'));
 
       phone.network.addRule({ action: { kind: 'status', status: 503 }, target: 'photoDownload' });
       await openEvent(context, visitorName);
       await waitForButton(context, t('photos:states.failed.title'));
-      await capture('failed');
+      await captureScreen('failed');
       await phone.setOffline(true);
-      await pressButton(context, t('photos:states.offline.title'));
-      await capture('offline');
+      await pressRow(context, t('photos:states.offline.title'));
+      await captureScreen('offline');
     },
   },
   several: {
-    async run(context) {
-      const { capture, community, page, phone, t } = context;
+    async runSteps(context) {
+      const { captureScreen, community, page, phone, t } = context;
       await phone.signIn(community.logins.guard);
-      await pressButton(context, t('dashboard:actions.incident'));
+      await pressRow(context, t('dashboard:actions.incident'));
       for (const number of [1, 2, 3, 4]) {
-        await pressButton(context, t('photos:field.add'));
+        await pressRow(context, t('photos:field.add'));
         await waitForButton(context, t('photos:field.removeNumbered', { number }));
       }
       await page
         .getByText(t('photos:field.limit', { maxCount: 5, photoCount: 4 }))
         .scrollIntoViewIfNeeded();
-      await capture('tiles');
+      await captureScreen('tiles');
+      await phone.controlDevice(({ camera }) => camera.nextCaptures.push({ outcome: 'failed' }));
+      await pressRow(context, t('photos:field.add'));
+      await captureWithText(context, 'camera-failed', t('photos:problems.failed.message'));
     },
   },
 };
