@@ -39,6 +39,15 @@ body > [style*='safe-area-inset-top'] {
   }
 }
 
+/*
+ * On a phone, a screen under the current one keeps its layout. The stack's web build removes it
+ * instead, and a list that measures rows of zero height then renders all of them.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .camera-view {
   position: absolute;
   inset: 0;
