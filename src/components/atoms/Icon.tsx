@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/assets/theme';
@@ -16,7 +17,7 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the meaning. */
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   size = sizes.rowIcon,
   tone = 'text',
@@ -27,4 +28,4 @@ export function Icon({
       <Glyph color={colors[tone]} size={size} strokeWidth={1.9} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-export * from './useCameraActivity';
+export * from './useCameraPause';
 export * from './useCodeForm';
 export * from './useCodeHandler';
 export * from './useFinishEntry';

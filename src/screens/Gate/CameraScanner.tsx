@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 
-import { useIsFocused } from '@react-navigation/native';
-import { useContext, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { CodeForm } from '@/hooks/gate';
 
-import { BottomSheet, PanicSlotContext, StackScreen } from '@/components';
+import { BottomSheet, StackScreen } from '@/components';
 import {
   CodeActions,
   CodeField,
-  HeaderScrim,
   PausedCamera,
   ScannerControls,
   Viewfinder,
 } from '@/components/organisms/gate';
-import { useRuntime } from '@/hooks/app';
-import { useCameraActivity, usePassCacheAge } from '@/hooks/gate';
+import { usePassCacheAge } from '@/hooks/gate';
 
+import { CameraBackdrop } from './CameraBackdrop';
 import { OfflineCodeNotice } from './OfflineCodeNotice';
 
 export interface ScannerLayoutProps {
@@ -47,34 +45,30 @@ export function CameraScanner({
   title,
 }: CameraScannerProps): ReactElement {
   const { t } = useTranslation('gate');
-  const { ScannerView } = useRuntime().device.camera;
-  const isFocused = useIsFocused();
-  const isCovered = useContext(PanicSlotContext).areSheetsHidden || codeForm.isSheetVisible;
-  const camera = useCameraActivity(hasPermission && isFocused && !isCovered);
   const cacheAge = usePassCacheAge();
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  const [isPaused, setIsPaused] = useState(false);
+  const pauseCamera = useCallback(() => setIsPaused(true), []);
 
   return (
     <StackScreen
       backdrop={
         hasPermission &&
-        !camera.isPaused && (
-          <>
-            <ScannerView
-              isActive={camera.isActive}
-              isTorchOn={isTorchOn}
-              onCodeScanned={onCodeScanned}
-              onError={onError}
-              onTorchAvailabilityChange={setHasTorch}
-            />
-            <HeaderScrim />
-          </>
+        !isPaused && (
+          <CameraBackdrop
+            isCovered={codeForm.isSheetVisible}
+            isTorchOn={isTorchOn}
+            onCodeScanned={onCodeScanned}
+            onError={onError}
+            onPause={pauseCamera}
+            onTorchAvailabilityChange={setHasTorch}
+          />
         )
       }
       footer={
         <ScannerControls
-          hasTorch={hasTorch && !camera.isPaused}
+          hasTorch={hasTorch && !isPaused}
           isTorchOn={isTorchOn}
           onOpenExpected={onOpenExpected}
           onToggleTorch={() => setIsTorchOn(!isTorchOn)}
@@ -85,8 +79,8 @@ export function CameraScanner({
       onBack={onBack}
       title={title}
     >
-      {camera.isPaused ? (
-        <PausedCamera onResume={camera.resumeCamera} />
+      {isPaused ? (
+        <PausedCamera onResume={() => setIsPaused(false)} />
       ) : (
         <Viewfinder
           detail={isEntry ? cacheAge : undefined}

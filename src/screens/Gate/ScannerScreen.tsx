@@ -16,10 +16,13 @@ import type { ScannerLayoutProps } from './CameraScanner';
 import { CameraScanner } from './CameraScanner';
 import { TypedCodeScanner } from './TypedCodeScanner';
 
+function FocusedStatusBar(): ReactElement | null {
+  return useIsFocused() ? <StatusBar barStyle="light-content" /> : null;
+}
+
 export function ScannerScreen({ navigation, route }: StackRouteProps<'Scanner'>): ReactElement {
   const { codeToEdit, purpose } = route.params;
   const { t } = useTranslation('gate');
-  const isFocused = useIsFocused();
   const { changePermission, permission } = usePermission('camera');
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const { handleFrame, submitTypedCode } = useCodeHandler(purpose);
@@ -55,7 +58,7 @@ export function ScannerScreen({ navigation, route }: StackRouteProps<'Scanner'>)
   }
   return (
     <ThemeProvider appearance="dark">
-      {isFocused && <StatusBar barStyle="light-content" />}
+      <FocusedStatusBar />
       <CameraScanner
         {...layout}
         hasPermission={permission === 'granted'}
