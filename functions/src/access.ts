@@ -49,10 +49,14 @@ export async function authenticateAccount(
 export function authorizeStaff({ claims, user }: Account, roles: readonly Role[]): StaffMember {
   const { displayName, id, role, siteId } = user;
   if (!isRole(claims.role) || !role || !roles.includes(claims.role) || !roles.includes(role)) {
-    throw createAccessError('wrong_role', `role must be one of ${roles.join(', ')}`);
+    const received = `claim ${String(claims.role)}, user document ${role}`;
+    throw createAccessError('wrong_role', `role must be one of ${roles.join(', ')} (${received})`);
   }
   if (!siteId || claims.siteId !== siteId) {
-    throw createAccessError('no_site', `the siteId claim is missing or not the site of user ${id}`);
+    throw createAccessError(
+      'no_site',
+      `the siteId claim ${String(claims.siteId)} must be the siteId of user ${id}`,
+    );
   }
   return { displayName, role, siteId, userId: id };
 }

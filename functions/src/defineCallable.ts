@@ -39,7 +39,7 @@ interface StaffDefinition<Name extends CallableName> extends Definition<Name, St
    * When the action took place on the phone. An action from before the session expired is accepted
    * for SESSION_GRACE_MS after it.
    */
-  getActionTime?(input: CallableRequest<Name>): number | undefined;
+  getActionTimeMs?(input: CallableRequest<Name>): number | undefined;
   /** Defaults to every staff role. */
   roles?: readonly Role[];
 }
@@ -57,13 +57,13 @@ export function defineAccountCallable<Name extends CallableName>(
 export function defineStaffCallable<Name extends CallableName>(
   definition: StaffDefinition<Name>,
 ): CallableFactory {
-  const { getActionTime, handleRequest, roles = ROLES, schema } = definition;
+  const { getActionTimeMs, handleRequest, roles = ROLES, schema } = definition;
   return createFactory((context, data) => {
     const { account, nowMs } = context;
     const staff = authorizeStaff(account, roles);
-    assertSessionActive(account, getActionTime ? nowMs - SESSION_GRACE_MS : nowMs);
+    assertSessionActive(account, getActionTimeMs ? nowMs - SESSION_GRACE_MS : nowMs);
     const input = parseInput(schema, data);
-    assertSessionActive(account, Math.min(getActionTime?.(input) ?? nowMs, nowMs));
+    assertSessionActive(account, Math.min(getActionTimeMs?.(input) ?? nowMs, nowMs));
     return handleRequest({ ...context, staff }, input);
   });
 }

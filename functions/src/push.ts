@@ -44,7 +44,7 @@ export async function pushToSupervisors(
   return sendPush(context, userIds, payload);
 }
 
-/** A send that fails or exceeds PUSH_TIMEOUT_MS counts as reaching nobody. */
+/** A send that fails or exceeds PUSH_TIMEOUT_MS resolves to 0. */
 async function sendPush(
   { pushGateway }: PushContext,
   userIds: string[],

@@ -105,6 +105,22 @@ export function updateRecord<StoredRecord extends object>(
   return { ...record, ...changes };
 }
 
+/**
+ * Reads the record, and writes the result of `getChanges`, in one transaction. Returns the record
+ * unchanged when `getChanges` returns null. Throws `not-found` as `getSiteRecord` does.
+ */
+export function updateSiteRecord<StoredRecord extends { siteId: string }>(
+  reference: DocumentReference<StoredRecord>,
+  siteId: string,
+  getChanges: (record: StoredRecord) => Partial<StoredRecord> | null,
+): Promise<StoredRecord> {
+  return reference.firestore.runTransaction(async (transaction) => {
+    const record = await getSiteRecord(reference, siteId, transaction);
+    const changes = getChanges(record);
+    return changes ? updateRecord(transaction, reference, record, changes) : record;
+  });
+}
+
 /** Stores `record` unless its id exists. A replay from the same site gets the stored record. */
 export function createRecordOnce<StoredRecord extends { siteId: string }>(
   reference: DocumentReference<StoredRecord>,

@@ -14,6 +14,7 @@ import { RequestError } from './RequestError';
 
 /** The end of year 9999, the latest instant that a Firestore timestamp can hold. */
 const MAX_INSTANT_MS = 253_402_300_799_999;
+const MAX_REPORTED_VALUE_LENGTH = 40;
 
 // Firestore reserves ids of the form __name__.
 export const idSchema = z
@@ -48,14 +49,21 @@ export function allowAbsent<Output>(
     .optional();
 }
 
-/** Throws `invalid-argument` with a message that names each invalid field. */
+/** Throws `invalid-argument` with a message that names each invalid field and its value. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
+  const result = schema.safeParse(input, { reportInput: true });
   if (result.success) {
     return result.data;
   }
-  const messages = result.error.issues.map(
-    ({ message, path }) => `${path.join('.') || 'request'}: ${message}`,
-  );
-  throw new RequestError('invalid-argument', messages.join('; '));
+  throw new RequestError('invalid-argument', result.error.issues.map(formatIssue).join('; '));
+}
+
+function formatIssue({ input, message, path }: z.core.$ZodIssue): string {
+  const description = `${path.join('.') || 'request'}: ${message}`;
+  if (typeof input === 'string' && input.length > MAX_REPORTED_VALUE_LENGTH) {
+    return `${description} (value of length ${input.length})`;
+  }
+  return typeof input === 'string' || typeof input === 'number'
+    ? `${description} (value ${JSON.stringify(input)})`
+    : description;
 }

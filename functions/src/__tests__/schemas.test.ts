@@ -47,6 +47,19 @@ describe('admissionSchema', () => {
   });
 });
 
+describe('parseInput', () => {
+  test.each([
+    [{ companions: 21 }, /^entry\.companions: .*\(value 21\)$/],
+    [{ id: 'a/b' }, /^entry\.id: .*\(value "a\/b"\)$/],
+  ])('reports the invalid value in %j', (fields, expectedMessage) => {
+    expect(() => parseEntry(fields)).toThrow(expectedMessage);
+  });
+
+  test('reports only the length of an oversized value', () => {
+    expect(() => parseEntry({ visitorName: 'x'.repeat(121) })).toThrow('(value of length 121)');
+  });
+});
+
 describe('passInputSchema', () => {
   test.each([
     ['validTo: is required', { type: 'temporary', validFrom: 1 }],

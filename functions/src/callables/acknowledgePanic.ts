@@ -1,28 +1,23 @@
 import * as z from 'zod';
 
+import type { PanicAlert } from '@domain';
+
 import { SUPERVISOR_ROLES } from '../access';
 import { defineStaffCallable } from '../defineCallable';
-import { getReference, getSiteRecord, updateRecord } from '../records';
+import { getReference, updateSiteRecord } from '../records';
 import { idSchema } from '../schemas';
 
-/** The first acknowledgement wins; a later one returns the alert unchanged. */
+/** Only the first acknowledgement is stored; a later one returns the alert unchanged. */
 export const acknowledgePanic = defineStaffCallable<'acknowledgePanic'>({
-  handleRequest: ({ firestore, nowMs, staff }, { alertId }) =>
-    firestore.runTransaction(async (transaction) => {
-      const reference = getReference(firestore, 'panicAlerts', alertId);
-      const alert = await getSiteRecord(reference, staff.siteId, transaction);
-      if (alert.state !== 'sent') {
-        return { alert };
-      }
-      return {
-        alert: updateRecord(transaction, reference, alert, {
-          ackAt: nowMs,
-          ackBy: staff.userId,
-          ackByName: staff.displayName,
-          state: 'acknowledged',
-        }),
-      };
-    }),
+  async handleRequest({ firestore, nowMs, staff }, { alertId }) {
+    const reference = getReference(firestore, 'panicAlerts', alertId);
+    const alert = await updateSiteRecord<PanicAlert>(reference, staff.siteId, ({ state }) =>
+      state === 'sent'
+        ? { ackAt: nowMs, ackBy: staff.userId, ackByName: staff.displayName, state: 'acknowledged' }
+        : null,
+    );
+    return { alert };
+  },
   roles: SUPERVISOR_ROLES,
   schema: z.strictObject({ alertId: idSchema }),
 });

@@ -15,12 +15,12 @@ import { defineStaffCallable } from '../defineCallable';
 import { pushToResidents } from '../push';
 import { pushSupervisorAlert } from '../supervisorAlerts';
 
-// The phone waits 2 s for the response. An instance loses its CPU once it has responded, so the
-// pushes get a short time to finish first.
+// The phone waits 2 s for the response. An instance's CPU is throttled after its response, so
+// the response waits up to this long for the pushes.
 const PUSH_WAIT_MS = 500;
 
 export const admitVisit = defineStaffCallable<'admitVisit'>({
-  getActionTime: ({ entry, mode }) => (mode === 'record' ? entry.entryAt : undefined),
+  getActionTimeMs: ({ entry, mode }) => (mode === 'record' ? entry.entryAt : undefined),
   handleRequest: handleAdmission,
   schema: admissionSchema,
 });
@@ -36,7 +36,7 @@ export async function handleAdmission(
     return commit.result;
   });
   // When the acknowledgement of a commit is lost, the SDK's next attempt finds a replay.
-  // `receivedAt` tells the visit of this call from that of a concurrent duplicate.
+  // `receivedAt` distinguishes the visit of this call from that of a concurrent duplicate.
   const isOwnVisit =
     result.outcome === 'admitted' && result.visits[0]?.receivedAt === context.nowMs;
   if (created && isOwnVisit) {

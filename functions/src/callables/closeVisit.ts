@@ -7,7 +7,7 @@ import { getReference, getSiteRecord } from '../records';
 import { allowAbsent, idSchema, instantSchema, noteSchema } from '../schemas';
 
 export const closeVisit = defineStaffCallable<'closeVisit'>({
-  getActionTime: ({ exitAt }) => exitAt,
+  getActionTimeMs: ({ exitAt }) => exitAt,
   handleRequest: ({ firestore, nowMs, staff }, exit) =>
     firestore.runTransaction(async (transaction) => {
       const reference = getReference(firestore, 'visits', exit.visitId);

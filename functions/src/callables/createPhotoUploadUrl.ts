@@ -6,7 +6,7 @@ import { isOwnPhoto, SIGNED_URL_LIFETIME_MS } from '../photos';
 import { instantSchema, photoKeySchema } from '../schemas';
 
 export const createPhotoUploadUrl = defineStaffCallable<'createPhotoUploadUrl'>({
-  getActionTime: ({ takenAt }) => takenAt,
+  getActionTimeMs: ({ takenAt }) => takenAt,
   async handleRequest({ nowMs, photoStorage, staff }, { photoKey }) {
     if (!isOwnPhoto(photoKey, staff)) {
       throw createAccessError('wrong_role', `photoKey ${photoKey} belongs to another user or site`);

@@ -5,7 +5,7 @@ import { defineStaffCallable } from '../defineCallable';
 import { findRecord, getReference, throwNotFound } from '../records';
 import { idSchema } from '../schemas';
 
-/** Removing an entry that is already gone succeeds. */
+/** Idempotent: succeeds when `entryId` does not exist. */
 export const removeWatchlistEntry = defineStaffCallable<'removeWatchlistEntry'>({
   handleRequest: ({ firestore, staff }, { entryId }) =>
     firestore.runTransaction(async (transaction) => {

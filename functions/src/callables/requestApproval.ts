@@ -8,7 +8,7 @@ import type { StaffContext } from '../defineCallable';
 
 import { defineStaffCallable } from '../defineCallable';
 import { pushToResidents } from '../push';
-import { createRecordOnce, getRecord, getReference, getSiteRecord, updateRecord } from '../records';
+import { createRecordOnce, getReference, getSiteRecord, updateSiteRecord } from '../records';
 import { allowAbsent, companionsSchema, idSchema, nameSchema, plateSchema } from '../schemas';
 
 export const requestApproval = defineStaffCallable<'requestApproval'>({
@@ -49,12 +49,12 @@ export const requestApproval = defineStaffCallable<'requestApproval'>({
 });
 
 /** Keeps an answer or a cancellation that arrived while the push was outstanding. */
-function markUnreachable({ firestore }: StaffContext, requestId: string): Promise<ApprovalRequest> {
+function markUnreachable(
+  { firestore, staff }: StaffContext,
+  requestId: string,
+): Promise<ApprovalRequest> {
   const reference = getReference(firestore, 'approvalRequests', requestId);
-  return firestore.runTransaction(async (transaction) => {
-    const request = await getRecord(reference, transaction);
-    return request.state === 'pending'
-      ? updateRecord(transaction, reference, request, { state: 'unreachable' })
-      : request;
-  });
+  return updateSiteRecord(reference, staff.siteId, ({ state }) =>
+    state === 'pending' ? { state: 'unreachable' } : null,
+  );
 }

@@ -1,28 +1,28 @@
 import * as z from 'zod';
 
+import type { PanicAlert } from '@domain';
+
 import { SUPERVISOR_ROLES } from '../access';
 import { defineStaffCallable } from '../defineCallable';
-import { getReference, getSiteRecord, updateRecord } from '../records';
+import { getReference, updateSiteRecord } from '../records';
 import { idSchema } from '../schemas';
 
-/** The first resolution wins. An alert can be resolved without an acknowledgement. */
+/** Only the first resolution is stored. It requires no acknowledgement. */
 export const resolvePanic = defineStaffCallable<'resolvePanic'>({
-  handleRequest: ({ firestore, nowMs, staff }, { alertId }) =>
-    firestore.runTransaction(async (transaction) => {
-      const reference = getReference(firestore, 'panicAlerts', alertId);
-      const alert = await getSiteRecord(reference, staff.siteId, transaction);
-      if (alert.state === 'resolved') {
-        return { alert };
-      }
-      return {
-        alert: updateRecord(transaction, reference, alert, {
-          resolvedAt: nowMs,
-          resolvedBy: staff.userId,
-          resolvedByName: staff.displayName,
-          state: 'resolved',
-        }),
-      };
-    }),
+  async handleRequest({ firestore, nowMs, staff }, { alertId }) {
+    const reference = getReference(firestore, 'panicAlerts', alertId);
+    const alert = await updateSiteRecord<PanicAlert>(reference, staff.siteId, ({ state }) =>
+      state === 'resolved'
+        ? null
+        : {
+            resolvedAt: nowMs,
+            resolvedBy: staff.userId,
+            resolvedByName: staff.displayName,
+            state: 'resolved',
+          },
+    );
+    return { alert };
+  },
   roles: SUPERVISOR_ROLES,
   schema: z.strictObject({ alertId: idSchema }),
 });

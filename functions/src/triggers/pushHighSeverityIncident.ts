@@ -5,7 +5,7 @@ import { isAlertIncident } from '@domain';
 import type { PushContext } from '../push';
 
 import { pushToSupervisors } from '../push';
-import { runOnce } from './runOnce';
+import { runWithLease } from './runWithLease';
 
 export async function pushHighSeverityIncident(
   context: PushContext,
@@ -15,7 +15,7 @@ export async function pushHighSeverityIncident(
     return;
   }
   const { id, reportedBy, siteId, title } = incident;
-  await runOnce(context.firestore, `incident-${id}`, () =>
+  await runWithLease(context.firestore, `incident-${id}`, () =>
     pushToSupervisors(
       context,
       { excludedUserId: reportedBy, siteId },

@@ -6,9 +6,9 @@ import type { PushContext } from '../push';
 
 import { findRecord, getReference } from '../records';
 import { deliverPanicPush } from './deliverPanicPush';
-import { runOnce } from './runOnce';
+import { runWithLease } from './runWithLease';
 
-/** Waits until `resendDelayMs` after `receivedAt`, then pushes once more if nobody has answered. */
+/** Waits until `resendDelayMs` after `receivedAt`, then pushes again if `state` is `sent`. */
 export async function resendPanicAlert(
   context: PushContext & { resendDelayMs: number },
   alert: PanicAlert,
@@ -17,7 +17,7 @@ export async function resendPanicAlert(
   const elapsedMs = Math.max(Date.now() - (alert.receivedAt ?? Date.now()), 0);
   await sleep(Math.max(resendDelayMs - elapsedMs, 0));
 
-  await runOnce(firestore, `panic-resend-${alert.id}`, async () => {
+  await runWithLease(firestore, `panic-resend-${alert.id}`, async () => {
     const reference = getReference(firestore, 'panicAlerts', alert.id);
     const currentAlert = await findRecord(reference);
     if (currentAlert?.state === 'sent' && currentAlert.resentAt === undefined) {

@@ -50,14 +50,17 @@ function verifyRequest(method, signedUrl, headers = {}) {
 const createUploadUrl = () => storage.createUploadUrl(PHOTO_KEY, Date.now() + MINUTE_MS);
 const createDownloadUrl = () => storage.createDownloadUrl(PHOTO_KEY, Date.now() + MINUTE_MS);
 
-test('signs a PUT of a new JPEG object of at most 2 MB', async () => {
-  const { headers, url } = await createUploadUrl();
-
-  expect(headers).toEqual({
+test('limits an upload to a new JPEG object of at most 2 MB', async () => {
+  expect((await createUploadUrl()).headers).toEqual({
     'content-type': 'image/jpeg',
     'x-goog-content-length-range': '1,2097152',
     'x-goog-if-generation-match': '0',
   });
+});
+
+test('signs an upload for PUT', async () => {
+  const { headers, url } = await createUploadUrl();
+
   expect(verifyRequest('PUT', url, headers)).toBe(true);
 });
 
@@ -76,11 +79,12 @@ test('signs a download for GET only', async () => {
   expect([verifyRequest('GET', url), verifyRequest('PUT', url)]).toEqual([true, false]);
 });
 
-test('addresses the photo over TLS', async () => {
-  const { pathname, protocol } = new URL(await createDownloadUrl());
+test('uses TLS', async () => {
+  expect(new URL(await createDownloadUrl()).protocol).toBe('https:');
+});
 
-  expect(protocol).toBe('https:');
-  expect(pathname).toBe(`/demo-photos/photos/${PHOTO_KEY}`);
+test('addresses the object photos/<photoKey>', async () => {
+  expect(new URL(await createDownloadUrl()).pathname).toBe(`/demo-photos/photos/${PHOTO_KEY}`);
 });
 
 test('expires the URL at expiresAt', async () => {

@@ -1,6 +1,6 @@
 import { createReleasePushGateway } from '../createReleasePushGateway';
 
-test('reports no delivery while no transport is wired in', async () => {
+test('reports no delivery without a transport', async () => {
   const payload = { alertId: 'alert-1', kind: 'supervisor_alert', visitorName: 'Ana' } as const;
 
   const delivery = await createReleasePushGateway().send(['user-1'], payload);

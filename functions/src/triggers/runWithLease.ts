@@ -22,9 +22,9 @@ interface TriggerLease {
 
 /**
  * Runs `operation` once for `leaseId`, although events are delivered at least once. A duplicate
- * waits for the holder of the lease, and takes over if that holder fails before it completes.
+ * waits for the holder of the lease, and acquires it if that holder fails before it completes.
  */
-export async function runOnce(
+export async function runWithLease(
   firestore: Firestore,
   leaseId: string,
   operation: () => Promise<unknown>,
