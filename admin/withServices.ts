@@ -18,7 +18,7 @@ export async function withServices(
   const app = initializeApp({ projectId }, randomUUID());
   const services = { auth: getAuth(app), firestore: getFirestore(app) };
   try {
-    // Auth reports a bad credential, project or address at once; Firestore retries for minutes.
+    // Auth reports a bad credential, project or address immediately; Firestore retries for minutes.
     await services.auth.listUsers(1);
     await action(services);
   } finally {

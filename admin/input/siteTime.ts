@@ -44,7 +44,9 @@ export function parseSiteTime(field: string, text: string, timezone: string): Ty
   }
   const time = wallClock.setZone(timezone, { keepLocalTime: true });
   if (time.hour !== wallClock.hour || time.minute !== wallClock.minute) {
-    throw new Error(`${field} "${text}" does not exist in ${timezone}: the clocks skip it`);
+    throw new Error(
+      `${field} "${text}" does not exist in ${timezone}: a daylight saving transition skips it`,
+    );
   }
   const readings = time.getPossibleOffsets().map((reading) => formatSiteTime(+reading, timezone));
   if (readings.length > 1) {

@@ -11,7 +11,7 @@ import { SAMPLE_JPEG_BASE64 } from './sampleJpeg';
 
 type BiometricOutcome = Awaited<ReturnType<Device['biometrics']['authenticateUser']>>;
 
-/** Plain state: a caller assigns the settings and reads the counts and lists. */
+/** Mutable state: a caller assigns the settings and reads the counts and lists. */
 export interface CapabilityControls {
   /** A promise as `outcome` keeps the prompt open until it resolves. */
   biometrics: {

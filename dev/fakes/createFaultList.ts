@@ -2,7 +2,7 @@ export interface FaultList<Fault> {
   /** Returns the function that removes `fault` and releases the operations that it holds. */
   addFault(fault: Fault): () => void;
   /** Returns the oldest matching fault, and counts one use against its `times`. */
-  takeFault(matches: (fault: Fault) => boolean): ActiveFault<Fault> | undefined;
+  takeFault(isMatch: (fault: Fault) => boolean): ActiveFault<Fault> | undefined;
 }
 
 export interface ActiveFault<Fault> {
@@ -26,9 +26,9 @@ export function createFaultList<Fault extends { times?: number }>(): FaultList<F
         resolveRemoved();
       };
     },
-    takeFault(matches) {
+    takeFault(isMatch) {
       const entry = [...entries].find(
-        ({ fault, remainingCount }) => remainingCount > 0 && matches(fault),
+        ({ fault, remainingCount }) => remainingCount > 0 && isMatch(fault),
       );
       if (entry) {
         entry.remainingCount -= 1;

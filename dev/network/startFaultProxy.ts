@@ -16,13 +16,13 @@ import { forwardHttpRequest } from './forwardHttpRequest';
 
 const HTTP2_PREFACE = 'PRI ';
 
-interface Closable {
+interface ProxyListener {
   close(): Promise<void>;
   /** Resets every current and later connection, and keeps the ports reserved until `close`. */
   closeConnections(): void;
 }
 
-export interface FaultProxy extends Closable {
+export interface FaultProxy extends ProxyListener {
   ports: ServicePorts;
 }
 
@@ -31,7 +31,7 @@ export async function startFaultProxy(
   conditions: NetworkConditions,
   ports: Partial<ServicePorts> = {},
 ): Promise<FaultProxy> {
-  const startService = (service: keyof ServicePorts): Promise<Closable & { port: number }> =>
+  const startService = (service: keyof ServicePorts): Promise<ProxyListener & { port: number }> =>
     startListener({ conditions, service, upstreamPort: EMULATOR_PORTS[service] }, ports[service]);
   const listeners = await Promise.all([
     startService('auth'),
@@ -49,7 +49,10 @@ export async function startFaultProxy(
   };
 }
 
-async function startListener(route: ProxyRoute, port = 0): Promise<Closable & { port: number }> {
+async function startListener(
+  route: ProxyRoute,
+  port = 0,
+): Promise<ProxyListener & { port: number }> {
   const sockets = new Set<Socket>();
   const channelTracker = createChannelTracker(route.upstreamPort);
   let isDisconnected = false;

@@ -14,7 +14,7 @@ describe('getPassRejectionReason', () => {
     ['status expired', { status: 'expired' }, 'expired'],
     ['a single-use pass with usesLeft 0', { type: 'single', usesLeft: 0 }, 'already_used'],
     ['a single-use pass without usesLeft', { type: 'single' }, 'already_used'],
-  ])('judges %s', (_, fields, expected) => {
+  ])('returns the reason for %s', (_, fields, expected) => {
     expect(getPassRejectionReason(createPassFixture(fields), NOW_MS)).toBe(expected);
   });
 

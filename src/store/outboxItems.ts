@@ -13,7 +13,7 @@ export interface OutboxPayloads {
   denial: AccessEvent;
   entry: {
     entry: VisitEntry;
-    /** The earlier visits on the pass that this entry closes, as the phone knew them. */
+    /** The earlier visits on the pass that this entry closes, as cached at Admit. */
     missedVisits: Visit[];
     pass?: Pick<Pass, 'type' | 'validTo'>;
   };

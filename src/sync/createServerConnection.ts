@@ -22,7 +22,7 @@ export interface ServerConnection {
   ): Promise<CallableResponse<Name>>;
   /** Classifies the error of a write. It is `refused` only if the account itself is accepted. */
   diagnoseError(error: unknown): Promise<ErrorClass>;
-  /** Asks for the server time. Resolves to the class of the failure, or to null on success. */
+  /** Calls `getServerTime`. Resolves to the class of the failure, or to null on success. */
   probeServer(): Promise<ErrorClass | null>;
 }
 
@@ -102,7 +102,7 @@ export function createServerConnection(
       if (!isAmbiguous) {
         return errorClass;
       }
-      // A probe that began before the error says nothing about it.
+      // The result of a probe that began before `error` is stale.
       await activeProbe;
       return (await probeServer()) ?? 'refused';
     },

@@ -5,10 +5,10 @@ import { updateClock } from '@/store';
 
 /** The current time, corrected by the server's. Setting the phone's clock back does not affect it. */
 export interface SiteClock {
-  /** A time that has certainly passed, whatever the phone's clock says. */
+  /** A lower bound of the current time, independent of the wall clock. */
   getMinimumNowMs(): number;
   getNowMs(): number;
-  /** Stores the time that has certainly passed, so that a restart cannot go back before it. */
+  /** Stores `getMinimumNowMs()`, so that the lower bound persists across a restart. */
   saveProgress(): void;
   setServerTime(serverMs: number): void;
 }

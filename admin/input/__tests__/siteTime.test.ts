@@ -16,7 +16,7 @@ test.each([
   expect(parseTime(text)).toEqual({ firstMs: expectedMs, lastMs: expectedMs });
 });
 
-test('a date covers the whole day when the clocks change', () => {
+test('a date covers the whole day on a daylight saving transition', () => {
   expect(parseTime('2027-03-14')).toEqual({
     firstMs: Date.parse('2027-03-14T00:00:00-08:00'),
     lastMs: Date.parse('2027-03-14T23:59:59.999-07:00'),
@@ -28,7 +28,7 @@ test.each([
   ['27-01-15', 'is ambiguous or not a date'],
   ['2027-02-30', 'is ambiguous or not a date'],
   ['09:00', 'is ambiguous or not a date'],
-  ['2027-03-14 02:30', 'the clocks skip it'],
+  ['2027-03-14 02:30', 'a daylight saving transition skips it'],
   ['2027-11-07 01:30', 'occurs twice'],
 ])('rejects "%s"', (text, expectedMessage) => {
   expect(() => parseTime(text)).toThrow(expectedMessage);

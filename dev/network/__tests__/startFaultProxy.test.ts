@@ -36,7 +36,7 @@ async function signInThroughProxy() {
   return { admitVisitor, callFunction, fixture, guard, network };
 }
 
-test('keeps a request from the server while offline', async () => {
+test('does not forward a request while offline', async () => {
   const { admitVisitor, fixture, network } = await signInThroughProxy();
   network.setMode('offline');
 

@@ -33,7 +33,7 @@ export interface Page<Name extends CollectionName> {
 }
 
 export interface QueryChanges<Name extends CollectionName> {
-  /** False while the SDK is not in step with the server. */
+  /** False while the SDK is not in sync with the server. */
   isCurrent: boolean;
   records: CollectionRecords[Name][];
   removedIds: string[];
@@ -117,8 +117,8 @@ export function listenToDocument<Name extends CollectionName>(
   );
 }
 
-/** Reconnects at once. After an outage the SDK's own backoff lasts up to 42 s. */
+/** Reconnects immediately. After an outage the SDK's own backoff lasts up to 42 s. */
 export async function reconnectListeners({ firestore }: FirebaseClient): Promise<void> {
-  // The SDK runs both in order. Issuing them together keeps a query from landing in between.
+  // The SDK runs both in order. Issued together, no query runs between them.
   await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }

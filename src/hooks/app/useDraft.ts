@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Draft } from '@/store';
 
 import { removeDraft, saveDraft } from '@/store';
-import { discardPhoto } from '@/sync/photos/capturePhoto';
+import { discardPhoto } from '@/sync/photos/discardPhoto';
 
 import { useRuntime } from './useRuntime';
 

@@ -3,7 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { CaptureProblem } from '@/sync/photos/capturePhoto';
 
 import { useRuntime } from '@/hooks/app';
-import { capturePhoto, discardPhoto } from '@/sync/photos/capturePhoto';
+import { capturePhoto } from '@/sync/photos/capturePhoto';
+import { discardPhoto } from '@/sync/photos/discardPhoto';
 import { useExclusivePress } from '@/utils';
 
 interface PhotoFieldValue {

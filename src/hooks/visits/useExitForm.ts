@@ -8,7 +8,7 @@ import type { AccessEvent, Visit } from '@domain';
 
 import { useFloatingMessage } from '@/components';
 import { useDraft, useRuntime, useStoreSelector } from '@/hooks/app';
-import { selectExitEvent, selectInsideVisit } from '@/store/selectors/visits';
+import { selectExitEvent, selectInsideVisit } from '@/store';
 import { recordExit } from '@/sync/records/recordExit';
 
 import { useAlreadyExitedMessage } from './useExitMessages';

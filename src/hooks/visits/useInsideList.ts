@@ -3,8 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import type { Site, Visit } from '@domain';
 
 import { useNowMs, useStoreSelector } from '@/hooks/app';
-import { filterBySearchQuery, selectSite } from '@/store';
-import { selectSearchableVisits } from '@/store/selectors/visits';
+import { filterBySearchQuery, selectSearchableVisits, selectSite } from '@/store';
 import { isOverstay } from '@domain';
 
 interface InsideList {

@@ -172,7 +172,7 @@ describe('with 10,000 passes and 2,000 outbox items', () => {
     return phone;
   }
 
-  test('everything survives a restart', async () => {
+  test('the state persists across a restart', async () => {
     const phone = await openLargeStore();
 
     const state = (await phone.reopenStore()).store.getState();
@@ -192,7 +192,7 @@ describe('with 10,000 passes and 2,000 outbox items', () => {
 });
 
 describe('after the session ends', () => {
-  test('erase leaves only the preferences', async () => {
+  test('eraseData leaves only the preferences', async () => {
     const phone = await openSignedInStore();
     phone.store.dispatch(updatePreferences({ appearance: 'light' }));
     phone.store.dispatch(endSession());

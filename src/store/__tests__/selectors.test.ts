@@ -55,7 +55,7 @@ describe('server state plus outbox items', () => {
     expect(selectTodayCounts(store.getState()).entry).toBe(2);
   });
 
-  test('the latest events place a pending event among the cached ones by time', () => {
+  test('the latest events sort a pending event among the cached ones by time', () => {
     const { store, visit } = createStoreWithEntry();
     const accessEvents = [-4, 2, -1, -3, 1, -2].map((offsetMs) =>
       createEntryEvent({ ...visit, entryAt: visit.entryAt + offsetMs, id: `visit${offsetMs}` }),
@@ -67,7 +67,7 @@ describe('server state plus outbox items', () => {
     expect(offsets).toEqual([2, 1, 0, -1, -2]);
   });
 
-  test('a pending exit takes the visitor off the inside list', () => {
+  test('a pending exit removes the visit from selectInsideVisits', () => {
     const { store, visit } = createStoreWithEntry();
     const payload = { exit: { exitAt: Date.now(), id: 'exit-1', visitId: visit.id }, visit };
 
@@ -78,7 +78,7 @@ describe('server state plus outbox items', () => {
     expect(selectInsideVisits(store.getState())).toEqual([]);
   });
 
-  test('a snapshot from before the exit does not put the visitor inside again', () => {
+  test('a snapshot from before the exit does not reopen the visit', () => {
     const { store, visit } = createStoreWithEntry();
     const exitedVisit = applyExit(
       visit,
@@ -119,7 +119,7 @@ describe('selectPass', () => {
     expect(selectPass(store.getState(), pass.id).status).toBe('revoked');
   });
 
-  test('the name of an inherited property is no pass', () => {
+  test('returns undefined for the name of an inherited property', () => {
     expect(selectPass(createStoreWithEntry().store.getState(), 'constructor')).toBeUndefined();
   });
 });

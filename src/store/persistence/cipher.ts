@@ -2,7 +2,7 @@ import type { Device } from '@/device';
 
 const KEYCHAIN_KEY = 'gatelight.storageKey';
 
-/** Encrypts what the app stores on the phone, with a key that lives in the keychain. */
+/** Encrypts what the app stores on the phone, with a key that is stored in the keychain. */
 export interface Cipher {
   decrypt(ciphertext: string): Promise<string>;
   /** Makes everything encrypted so far unreadable. The next `encrypt` creates a new key. */

@@ -2,7 +2,7 @@ import type { AppState } from '../createStore';
 import type { SyncState } from './sync';
 
 import { selectActiveAlertCount, selectOpenSupervisorAlerts } from './alerts';
-import { selectInsideVisits, selectTodayCounts } from './gate';
+import { selectTodayCounts } from './events';
 import { selectHasSupervisorRights } from './session';
 import {
   selectFailedActionCount,
@@ -10,6 +10,7 @@ import {
   selectSyncState,
   selectUnsyncedActionCount,
 } from './sync';
+import { selectInsideVisits } from './visits';
 
 /** A count is null until every collection that it counts has been downloaded. */
 export interface DashboardCounts {

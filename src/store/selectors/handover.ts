@@ -7,8 +7,9 @@ import { SESSION_DURATION_MS } from '@domain';
 import type { AppState } from '../createStore';
 
 import { selectIncidents } from './alerts';
-import { countMovements, selectInsideVisits, selectRecentEvents } from './gate';
+import { countMovements, selectRecentEvents } from './events';
 import { selectOutboxItems, selectUnsyncedActionCount } from './sync';
+import { selectInsideVisits } from './visits';
 
 /** The draft whose values are the ids of the notes that the user has read on this phone. */
 export const READ_NOTES_DRAFT_KEY = 'handover.readNoteIds';
@@ -65,7 +66,7 @@ export const selectUnreadHandoverNote = createSelector(
     ),
 );
 
-/** A note that the user has read on this phone, while the server does not know it yet. */
+/** A note that the user has read on this phone, and whose `readBy` does not list the user yet. */
 export const selectUnreportedNoteId = createSelector(
   [selectSession, selectHandoverNotes, selectReadNoteIds],
   ({ user }, notes, readNoteIds): string | undefined =>

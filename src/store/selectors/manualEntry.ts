@@ -6,7 +6,7 @@ import { splitFoldedWords } from '@domain';
 
 import type { AppState } from '../createStore';
 
-import { selectRecentEvents } from './gate';
+import { selectRecentEvents } from './events';
 import { getSearchKey } from './searchKeys';
 import { sortByKey } from './sortByKey';
 
@@ -14,14 +14,14 @@ export interface SearchableUnit extends SearchableRecord {
   unit: Unit;
 }
 
-const SORTED_NUMBER_WIDTH = 10;
+const PADDED_DIGIT_COUNT = 10;
 
 /** Pads the numbers, so that A-9 sorts before A-12. */
 function getUnitSortKey({ unitLabel }: SearchableUnit): string {
   return splitFoldedWords(unitLabel)
     .flat()
     .join(' ')
-    .replace(/\d+/g, (digits) => digits.padStart(SORTED_NUMBER_WIDTH, '0'));
+    .replace(/\d+/g, (digits) => digits.padStart(PADDED_DIGIT_COUNT, '0'));
 }
 
 /** Sorted by label, with the search keys computed in advance of the first keystroke. */

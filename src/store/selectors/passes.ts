@@ -8,7 +8,7 @@ import type { AppState } from '../createStore';
 
 import { findPass } from '../slices/passes';
 
-/** Returns `pass` as used when this phone has admitted it, whatever the cache or server says. */
+/** Returns `pass` as used when this phone has admitted it, regardless of its `status`. */
 export function applyConsumedMark(consumedPassTimes: Record<string, number>, pass: Pass): Pass {
   const usedAt = consumedPassTimes[pass.id];
   return usedAt === undefined || pass.status !== 'active' ? pass : consumePass(pass, usedAt);

@@ -3,7 +3,7 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import { createSlice } from '@reduxjs/toolkit';
 
 export interface ClockState {
-  /** A time that has certainly passed: `serverMs` plus the monotonic time measured since. */
+  /** A lower bound of the current time: `serverMs` plus the monotonic time measured since. */
   minimumNowMs: number;
   /** Server time minus the phone's time, at the last server response. */
   offsetMs: number;

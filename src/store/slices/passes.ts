@@ -12,7 +12,7 @@ export type PassShard = Record<string, Pass>;
 export interface PassDownload {
   /** Every pass changed before this server time is cached. */
   cursorMs: number;
-  /** When the cache was last known to be in step with the server. */
+  /** When the cache was last known to be in sync with the server. */
   syncedAt: number;
 }
 

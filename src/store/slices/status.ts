@@ -6,13 +6,13 @@ import type { PushPayload, TimeRange, Visit } from '@domain';
 
 import { endSession, startSession } from './session';
 
-/** What the running process knows. It is never stored. */
+/** The state of the running process. It is never stored. */
 export interface StatusState {
   /** The user whose token the Auth SDK holds; undefined until the SDK has started. */
   authUserId?: string | null;
   /** The visit of the latest exit that the server rejected as a double exit. */
   doubleExitVisit: Visit | null;
-  /** True while every listener and download is in step with the server. */
+  /** True while every listener and download is in sync with the server. */
   isCaughtUp: boolean;
   isLocked: boolean;
   isNetworkConnected: boolean;

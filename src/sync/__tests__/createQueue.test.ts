@@ -11,7 +11,7 @@ function startQueue(getAttemptResult) {
   const item = createEntryItem();
   const attemptTimesMs = [];
   const queue = createQueue({
-    attemptItem() {
+    attemptSend() {
       attemptTimesMs.push(Date.now());
       return getAttemptResult();
     },
@@ -35,7 +35,7 @@ test('retries after 2, 4 and 8 seconds', async () => {
   expect(attemptTimesMs).toEqual([0, 2000, 6000, 14_000]);
 });
 
-test('retryNow skips the retry delay', async () => {
+test('skipRetryDelays skips the retry delay', async () => {
   const { attemptTimesMs, queue } = startQueue(failAttempt);
   await jest.advanceTimersByTimeAsync(500);
 
@@ -44,7 +44,7 @@ test('retryNow skips the retry delay', async () => {
   expect(attemptTimesMs).toEqual([0, 500]);
 });
 
-test('retryNow does not duplicate a recent attempt', async () => {
+test('skipRetryDelays does not duplicate a recent attempt', async () => {
   const { attemptTimesMs, queue } = startQueue(stallAttempt);
   await jest.advanceTimersByTimeAsync(500);
 
@@ -53,7 +53,7 @@ test('retryNow does not duplicate a recent attempt', async () => {
   expect(attemptTimesMs).toEqual([0]);
 });
 
-test('retryNow abandons a stalled attempt', async () => {
+test('skipRetryDelays abandons a stalled attempt', async () => {
   const { attemptTimesMs, queue } = startQueue(stallAttempt);
   await jest.advanceTimersByTimeAsync(3000);
 
@@ -62,7 +62,7 @@ test('retryNow abandons a stalled attempt', async () => {
   expect(attemptTimesMs).toEqual([0, 3000]);
 });
 
-test('an attempt that fails after retryNow is repeated without a delay', async () => {
+test('an attempt that fails after skipRetryDelays is repeated without a delay', async () => {
   const { attemptTimesMs, queue } = startQueue(
     () => new Promise((resolve) => setTimeout(resolve, 100, 'transient')),
   );

@@ -106,7 +106,7 @@ export function createScan(services: Services, text: string): Scan {
     });
   }
 
-  /** Checks the pass once more, and takes the decision if the result still allows one. */
+  /** Validates again, and enters the phase `saving` if the result is still admissible. */
   function beginDecision(): AdmissibleResult | null {
     refreshResult();
     const { phase, result } = state;

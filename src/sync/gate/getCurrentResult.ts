@@ -9,7 +9,7 @@ import { applyPassRules, isAdmissible } from './validationResult';
 
 /** The validations of one code. Each result is absent until it has completed. */
 export interface Validations {
-  /** True when the server has failed, is known to be unreachable, or has had its time. */
+  /** True when the server request has failed or timed out, or the server is unreachable. */
   canCacheDecide: boolean;
   isAnswerOutstanding: boolean;
   offline?: ValidationResult;

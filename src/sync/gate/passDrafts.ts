@@ -1,9 +1,11 @@
 import type { Draft } from '@/store';
 
-import { removeDraft, selectInsideVisitOfPass, selectOutboxItems } from '@/store';
+import { removeDraft, selectInsideVisitOfPass } from '@/store';
 import { MINUTE_MS } from '@domain';
 
 import type { Services } from '../types';
+
+import { discardPhoto } from '../photos/discardPhoto';
 
 const DRAFT_KEY_PREFIX = 'passResult:';
 export const PASS_DRAFT_LIFETIME_MS = 15 * MINUTE_MS;
@@ -20,7 +22,8 @@ export function getPassDraftKey(passId: string): string {
 }
 
 /** Discards each Pass Result draft that is too old, or whose visitor has entered since. */
-export function discardStalePassDrafts({ clock, photos, store }: Services): void {
+export function discardStalePassDrafts(services: Services): void {
+  const { clock, store } = services;
   const state = store.getState();
   const passDrafts = Object.entries(state.drafts).filter(([draftKey]) =>
     draftKey.startsWith(DRAFT_KEY_PREFIX),
@@ -30,10 +33,7 @@ export function discardStalePassDrafts({ clock, photos, store }: Services): void
     const visit = selectInsideVisitOfPass(state, draftKey.slice(DRAFT_KEY_PREFIX.length));
     const hasEntered = visit !== undefined && visit.entryAt >= values.savedAt;
     if (hasEntered || clock.getNowMs() - values.savedAt > PASS_DRAFT_LIFETIME_MS) {
-      // A process that died during Admit leaves a draft whose photo the outbox owns.
-      photoKeys
-        .filter((photoKey) => !selectOutboxItems(state).some(({ id }) => id === photoKey))
-        .forEach((photoKey) => void photos.deletePhoto(photoKey));
+      photoKeys.forEach((photoKey) => discardPhoto(services, photoKey));
       store.dispatch(removeDraft(draftKey));
     }
   }

@@ -11,8 +11,9 @@ import { getCanonicalCode, validateOnline } from './validateOnline';
 const SERVER_ANSWER_TIMEOUT_MS = 2000;
 
 /**
- * Validates `text` against the cache and the server at once, and reports each step. The request is
- * sent even when the phone seems offline. A retry waits for it, so that Retry has a visible effect.
+ * Validates `text` against the cache and the server in parallel, and reports each step. The request
+ * is sent even when the phone is offline. With `isRetry`, the result waits for it, so that Retry
+ * has a visible effect.
  */
 export function startValidation(
   services: Services,

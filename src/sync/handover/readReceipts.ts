@@ -10,7 +10,7 @@ import {
 
 import type { Services } from '../types';
 
-/** Marks the note on this phone, which works offline. `startReadReceipts` tells the server. */
+/** Marks the note on this phone, which works offline. `startReadReceipts` reports it. */
 export function markNoteRead({ persistence, store }: Services, noteId: string): void {
   const values = [...selectReadNoteIds(store.getState()), noteId];
   store.dispatch(saveDraft({ draft: { photoKeys: [], values }, draftKey: READ_NOTES_DRAFT_KEY }));

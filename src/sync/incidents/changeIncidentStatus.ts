@@ -8,7 +8,7 @@ import type { Services } from '../types';
 export type StatusChangeFailure = 'stale' | ErrorClass;
 
 /**
- * Never queued: only the server knows whether `status` is still the next step.
+ * Never queued: only the server can check whether `status` is still the next step.
  * Resolves to the failure, or to null on success. A stale change also caches the current incident.
  */
 export async function changeIncidentStatus(

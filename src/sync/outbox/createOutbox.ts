@@ -66,7 +66,7 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
     return isAuthor && !state.session.accessProblem ? selectOutboxItems(state) : [];
   }
 
-  async function attemptItem(item: OutboxItem): Promise<OutboxError | null> {
+  async function attemptSend(item: OutboxItem): Promise<OutboxError | null> {
     const authUser = firebase.auth.currentUser;
     try {
       const cacheResult = await sendOutboxItem(services, item);
@@ -90,12 +90,12 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
     }
   }
 
-  function isReady(item: OutboxItem, delayedIds: ReadonlySet<string>): boolean {
+  function isItemReady(item: OutboxItem, delayedIds: ReadonlySet<string>): boolean {
     return !hasItemFailed(item) && !heldIds.has(item.id) && !delayedIds.has(item.id);
   }
 
   const sharedOptions = {
-    attemptItem,
+    attemptSend,
     getRetryDelayMs,
     onError: ({ id }: OutboxItem, error: OutboxError) =>
       store.dispatch(recordOutboxError({ error, itemId: id })),
@@ -105,21 +105,21 @@ export function createOutbox(services: SenderServices & { persistence: Persisten
     createQueue({
       ...sharedOptions,
       getNextItem: (delayedIds) =>
-        getSendableItems().find((item) => item.kind === 'panic' && isReady(item, delayedIds)),
+        getSendableItems().find((item) => item.kind === 'panic' && isItemReady(item, delayedIds)),
       getRetryDelayMs: () => PANIC_RETRY_DELAY_MS,
     }),
     createQueue({
       ...sharedOptions,
       getNextItem(delayedIds) {
         const item = getFirstRecordItem(getSendableItems());
-        return item && isReady(item, delayedIds) ? item : undefined;
+        return item && isItemReady(item, delayedIds) ? item : undefined;
       },
     }),
     createQueue({
       ...sharedOptions,
       getNextItem: (delayedIds) =>
-        getSendableItems().find((item) => item.kind === 'photo' && isReady(item, delayedIds)),
-      // A healthy upload can be slow.
+        getSendableItems().find((item) => item.kind === 'photo' && isItemReady(item, delayedIds)),
+      // A slow upload is not a stalled one.
       stallTimeoutMs: Infinity,
     }),
   ];

@@ -2,7 +2,7 @@ import type { OutboxError, OutboxItem } from '@/store';
 
 export interface QueueOptions {
   /** Resolves to null when the server holds the item. Never rejects. */
-  attemptItem(item: OutboxItem): Promise<OutboxError | null>;
+  attemptSend(item: OutboxItem): Promise<OutboxError | null>;
   /** The next item to send; `delayedIds` are the items that wait for their retry. */
   getNextItem(delayedIds: ReadonlySet<string>): OutboxItem | undefined;
   getRetryDelayMs(attemptCount: number): number;
@@ -20,8 +20,8 @@ export interface Queue {
 }
 
 interface Attempt {
-  /** Set when the connection came back during the attempt, so that a failure has no delay. */
-  shouldRetryAtOnce: boolean;
+  /** Set when the connection was restored during the attempt, so that a failure has no delay. */
+  shouldSkipRetryDelay: boolean;
   startedAt: number;
 }
 
@@ -48,13 +48,13 @@ export function createQueue(options: QueueOptions): Queue {
   }
 
   async function runAttempt(item: OutboxItem): Promise<void> {
-    const attempt = { shouldRetryAtOnce: false, startedAt: Date.now() };
+    const attempt = { shouldSkipRetryDelay: false, startedAt: Date.now() };
     currentAttempt = attempt;
-    const error = await options.attemptItem(item);
+    const error = await options.attemptSend(item);
     if (currentAttempt === attempt) {
       if (error) {
         options.onError(item, error);
-        if (!attempt.shouldRetryAtOnce) {
+        if (!attempt.shouldSkipRetryDelay) {
           scheduleRetry(item);
         }
       }
@@ -76,10 +76,10 @@ export function createQueue(options: QueueOptions): Queue {
     skipRetryDelays() {
       clearRetryTimers();
       if (currentAttempt && Date.now() - currentAttempt.startedAt >= options.stallTimeoutMs) {
-        // Safe: the server deduplicates the item if the abandoned attempt arrives after all.
+        // Safe: the server deduplicates the item if the abandoned attempt arrives later.
         currentAttempt = null;
       } else if (currentAttempt) {
-        currentAttempt.shouldRetryAtOnce = true;
+        currentAttempt.shouldSkipRetryDelay = true;
       }
       sendNextItem();
     },

@@ -20,7 +20,7 @@ export interface Countdown {
   cancelCountdown(): boolean;
   /** Lets the outbox send the alert. */
   finishCountdown(): void;
-  /** Leaves the stored alert for the next process, which sends it at once. */
+  /** Leaves the stored alert for the next process, which sends it immediately. */
   stopCountdown(): void;
 }
 
@@ -55,7 +55,7 @@ export function startCountdown(services: Services): Countdown {
     saveOwnAlert(store, heldAlert);
     persistence.flushRecords().then(
       () => store.dispatch(updatePanic({ isSaved: true })),
-      // The alert is still sent from memory, and the screen says that it is not saved.
+      // The alert is still sent from memory, and `isSaved` stays false.
       () => undefined,
     );
   }

@@ -16,7 +16,7 @@ import { startLocationPrompt } from './startLocationPrompt';
 export interface PanicController {
   /** Withdraws the alert. Returns false, and has no effect, after the countdown. */
   cancelAlert(): boolean;
-  /** Has no effect during the countdown. Forgets a resolved alert. */
+  /** Has no effect during the countdown. Removes a resolved alert from the phone. */
   closeScreen(): void;
   openScreen(): void;
   /** Starts the countdown of a new alert, or shows the alert that is still in progress. */

@@ -1,5 +1,3 @@
-import { selectOutboxItems } from '@/store';
-
 import type { Services } from '../types';
 
 export type CaptureProblem = 'failed' | 'permission_denied' | 'storage_failed';
@@ -17,15 +15,5 @@ export async function capturePhoto({ device, photos }: Services): Promise<Captur
     return { outcome: 'saved', photoKey: await photos.savePhoto(capture.jpegBase64) };
   } catch {
     return { outcome: 'storage_failed' };
-  }
-}
-
-/** Deletes a photo that a form no longer holds, unless it is already queued for upload. */
-export function discardPhoto({ photos, store }: Services, photoKey: string): void {
-  const isQueued = selectOutboxItems(store.getState()).some(
-    (item) => item.kind === 'photo' && item.payload.photoKey === photoKey,
-  );
-  if (!isQueued) {
-    void photos.deletePhoto(photoKey);
   }
 }

@@ -1,6 +1,6 @@
 import type { SessionUser } from '@/store';
 
-import { downloadPhoto } from '@/data/services/photoDownload';
+import { downloadPhoto } from '@/data/services/photos';
 import { requireSessionUser, selectIsOffline } from '@/store';
 import { MAX_INCIDENT_PHOTOS } from '@domain';
 
@@ -10,7 +10,7 @@ import type { Services } from '../types';
 export type PhotoResult =
   { state: 'failed' | 'not_uploaded' | 'offline' } | { state: 'ready'; uri: string };
 
-// The latest downloads of each session, in memory only, so that the viewer opens at once.
+// The latest downloads of each session, in memory only, so that the viewer makes no request.
 const downloadsByUser = new WeakMap<SessionUser, Map<string, string>>();
 
 function getRecentDownloads(user: SessionUser): Map<string, string> {

@@ -46,13 +46,14 @@ export async function admitVisitor(
 
   const item = createEntryItem(services, admission);
   const items = [item, ...createPhotoItems(item, [entry.photoKey])];
-  const isGreenSingleUse =
+  const isServerValidatedSingleUse =
     pass?.type === 'single' && entry.approval === 'pass' && !entry.verifiedOffline;
   const hasBacklog = getFirstRecordItem(selectOutboxItems(state)) !== undefined;
   await outbox.saveHeldItems(items);
 
   // Another gate may be admitting the same pass, and only the server can pick one of the two.
-  const result = isGreenSingleUse && !hasBacklog ? await requestAdmission(services, item) : null;
+  const result =
+    isServerValidatedSingleUse && !hasBacklog ? await requestAdmission(services, item) : null;
   if (result?.outcome === 'rejected') {
     await outbox.withdrawItems(items);
     return { outcome: 'rejected', problem: result.problem };

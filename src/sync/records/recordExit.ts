@@ -2,8 +2,7 @@ import { v4 as createUuid } from 'uuid';
 
 import type { Visit } from '@domain';
 
-import { createOutboxItem, selectPendingRecords } from '@/store';
-import { getExitEventId } from '@domain';
+import { createOutboxItem, selectExitEvent } from '@/store';
 
 import type { Services } from '../types';
 
@@ -15,10 +14,7 @@ export async function recordExit(
   visit: Visit,
   note?: string,
 ): Promise<ExitOutcome> {
-  const state = store.getState();
-  const eventId = getExitEventId(visit.id);
-  const exitEvent =
-    state.cache.accessEvents[eventId] ?? selectPendingRecords(state).events.get(eventId);
+  const exitEvent = selectExitEvent(store.getState(), visit.id);
   if (exitEvent) {
     return { exitAt: exitEvent.at, outcome: 'already_exited' };
   }

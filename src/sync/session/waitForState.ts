@@ -3,7 +3,7 @@ import type { AppState, AppStore } from '@/store';
 import { observeStore } from '@/store';
 import { withTimeout } from '@domain';
 
-/** Resolves to true when `isMatch` holds, or to false after `timeoutMs`. */
+/** Resolves to true when `isMatch` returns true, or to false after `timeoutMs`. */
 export function waitForState(
   store: AppStore,
   isMatch: (state: AppState) => boolean,

@@ -23,7 +23,7 @@ export interface SiteSync {
   stopSync(): void;
 }
 
-/** Keeps the cache in step with the server for one signed-in user. */
+/** Keeps the cache in sync with the server for one signed-in user. */
 export function startSiteSync(services: Services, user: SessionUser): SiteSync {
   const { firebase, server, store } = services;
   let isStopped = false;

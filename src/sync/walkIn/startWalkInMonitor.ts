@@ -41,7 +41,7 @@ export function startWalkInMonitor(services: Services): () => void {
       .forEach((walkIn) => closeWalkIn(services, walkIn));
   }
 
-  // A process that died during Admit leaves the walk-in of a visitor who has entered.
+  // Process death during Admit leaves the walk-in of a visitor who has entered.
   getWalkIns()
     .filter(({ id }) => selectHasVisit(store.getState(), id))
     .forEach((walkIn) => closeWalkIn(services, walkIn));

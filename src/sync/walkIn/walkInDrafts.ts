@@ -1,9 +1,11 @@
 import type { WalkIn } from '@/store/selectors/walkIns';
 
-import { removeDraft, saveDraft, selectOutboxItems } from '@/store';
+import { removeDraft, saveDraft } from '@/store';
 import { getWalkInDraftKey } from '@/store/selectors/walkIns';
 
 import type { Services } from '../types';
+
+import { discardPhoto } from '../photos/discardPhoto';
 
 export function saveWalkIn({ store }: Services, walkIn: WalkIn): void {
   const draft = { photoKeys: walkIn.photoKey ? [walkIn.photoKey] : [], values: walkIn };
@@ -19,11 +21,10 @@ export function updateWalkIn(services: Services, walkInId: string, changes: Part
 }
 
 /** Removes the draft, and deletes its photo unless the outbox has yet to upload it. */
-export function closeWalkIn({ persistence, photos, store }: Services, walkIn: WalkIn): void {
-  const { id, photoKey } = walkIn;
-  store.dispatch(removeDraft(getWalkInDraftKey(id)));
-  void persistence.flushAll();
-  if (photoKey && !selectOutboxItems(store.getState()).some((item) => item.id === photoKey)) {
-    void photos.deletePhoto(photoKey);
+export function closeWalkIn(services: Services, { id, photoKey }: WalkIn): void {
+  services.store.dispatch(removeDraft(getWalkInDraftKey(id)));
+  void services.persistence.flushAll();
+  if (photoKey) {
+    discardPhoto(services, photoKey);
   }
 }

@@ -5,7 +5,7 @@ import { cacheRecords, evictRecords } from '@/store';
 
 import type { Services } from '../types';
 
-// Changes are never queued: a supervisor must know that the other phones have been told.
+// Changes are never queued: a confirmation must mean that the other phones can receive the change.
 
 /** Resolves to the class of the failure, or to null on success. */
 export async function addWatchlistEntry(

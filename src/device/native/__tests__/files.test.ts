@@ -42,7 +42,7 @@ describe.each(['android', 'ios'])('on %s', (platform) => {
     expect(await files.getItem('photo')).toBe('second');
   });
 
-  it('keeps only the previous value when a write fails halfway', async () => {
+  it('keeps only the previous value when a write is partial and fails', async () => {
     await files.setItem('photo', 'first');
     fileSystem.writeFile.mockImplementation(async (path) => {
       contents.set(path, 'sec');

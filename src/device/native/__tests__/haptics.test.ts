@@ -24,7 +24,7 @@ it.each([
   expect(trigger).toHaveBeenLastCalledWith(expectedType, expect.anything());
 });
 
-it.each(['android', 'ios'])('runs the vibration motor for over 3 s for an alarm on %s', (os) => {
+it.each(['android', 'ios'])('vibrates for over 3 s for an alarm on %s', (os) => {
   jest.replaceProperty(Platform, 'OS', os);
   const vibrate = jest.spyOn(Vibration, 'vibrate').mockImplementation();
 

@@ -43,7 +43,7 @@ test('counts the incidents whose status is open', () => {
 
 test.each([
   ['a recent note that another guard has read', { readBy: ['carla'] }],
-  ['an old note that nobody has read', { createdAt: 0 }],
+  ['an old note with an empty readBy', { createdAt: 0 }],
 ])('shows %s', (_description, fields) => {
   const note = createNote(fields);
 

@@ -1,5 +1,4 @@
 import { createHistoryPager } from '../createHistoryPager';
-import { mergeHistoryEvents } from '../mergeHistoryEvents';
 
 const PAGE_SIZE = 50;
 
@@ -21,102 +20,77 @@ function createPageSource(events) {
   });
 }
 
-describe('createHistoryPager', () => {
-  test('returns every event once and in order', async () => {
-    const events = createEvents(120);
-    const pager = createHistoryPager(createPageSource(events), '');
+test('returns every event once and in order', async () => {
+  const events = createEvents(120);
+  const pager = createHistoryPager(createPageSource(events), '');
 
-    await pager.resumeLoading();
-    await pager.loadNextPage();
-    await pager.loadNextPage();
+  await pager.resumeLoading();
+  await pager.loadNextPage();
+  await pager.loadNextPage();
 
-    expect(pager.getPages()).toMatchObject({ events, status: 'complete' });
-  });
-
-  test('keeps reading until a page of events matches', async () => {
-    const events = createEvents(500, (index) => (index % 2 ? 'Marta Gil' : 'Marta Ruiz'));
-    const pager = createHistoryPager(createPageSource(events), 'marta gil');
-
-    await pager.resumeLoading();
-
-    expect(pager.getPages().events).toHaveLength(PAGE_SIZE);
-    expect(pager.getPages().status).toBe('has_more');
-  });
-
-  test('reads through pages that have no match', async () => {
-    const events = createEvents(170, (index) => (index === 160 ? 'Marta Gil' : 'Marta Ruiz'));
-    const pager = createHistoryPager(createPageSource(events), 'marta gil');
-
-    await pager.resumeLoading();
-
-    expect(pager.getPages()).toMatchObject({ events: [events[160]], status: 'complete' });
-  });
-
-  test('makes no further request after pause', async () => {
-    const fetchEvents = createPageSource(createEvents(500));
-    const pager = createHistoryPager(fetchEvents, 'nobody');
-
-    const load = pager.resumeLoading();
-    pager.pauseLoading();
-    await load;
-
-    expect(fetchEvents).toHaveBeenCalledTimes(1);
-  });
-
-  test('adds a page once when a paused load is resumed before its response', async () => {
-    const events = createEvents(10);
-    const pager = createHistoryPager(createPageSource(events), '');
-
-    const firstLoad = pager.resumeLoading();
-    pager.pauseLoading();
-    await Promise.all([firstLoad, pager.resumeLoading()]);
-
-    expect(pager.getPages().events).toEqual(events);
-  });
-
-  test('ignores loadNextPage during a load', async () => {
-    const fetchEvents = createPageSource(createEvents(500));
-    const pager = createHistoryPager(fetchEvents, '');
-
-    await Promise.all([pager.resumeLoading(), pager.loadNextPage()]);
-
-    expect(fetchEvents).toHaveBeenCalledTimes(1);
-  });
-
-  test('resumes at the page that failed', async () => {
-    const events = createEvents(70);
-    const fetchEvents = createPageSource(events);
-    const pager = createHistoryPager(fetchEvents, '');
-    await pager.resumeLoading();
-    fetchEvents.mockRejectedValueOnce(new Error('query failed'));
-    await pager.loadNextPage();
-    expect(pager.getPages().status).toBe('failed');
-
-    await pager.resumeLoading();
-
-    expect(pager.getPages()).toMatchObject({ events, status: 'complete' });
-  });
+  expect(pager.getPages()).toMatchObject({ events, status: 'complete' });
 });
 
-describe('mergeHistoryEvents', () => {
-  const [newest, middle, oldest] = createEvents(3);
-  const firstPage = { events: [middle], oldestReadMs: middle.at, status: 'has_more' };
+test('keeps reading until a page of events matches', async () => {
+  const events = createEvents(500, (index) => (index % 2 ? 'Marta Gil' : 'Marta Ruiz'));
+  const pager = createHistoryPager(createPageSource(events), 'marta gil');
 
-  test('lists the cached events before the first response', () => {
-    const pages = { events: [], status: 'loading' };
+  await pager.resumeLoading();
 
-    expect(mergeHistoryEvents(pages, [newest, oldest], false)).toEqual([newest, oldest]);
-  });
+  expect(pager.getPages().events).toHaveLength(PAGE_SIZE);
+  expect(pager.getPages().status).toBe('has_more');
+});
 
-  test('lists an event that is both cached and read once', () => {
-    expect(mergeHistoryEvents(firstPage, [newest, middle], false)).toEqual([newest, middle]);
-  });
+test('reads through pages that have no match', async () => {
+  const events = createEvents(170, (index) => (index === 160 ? 'Marta Gil' : 'Marta Ruiz'));
+  const pager = createHistoryPager(createPageSource(events), 'marta gil');
 
-  test('omits cached events beyond the pages read', () => {
-    expect(mergeHistoryEvents(firstPage, [oldest], false)).toEqual([middle]);
-  });
+  await pager.resumeLoading();
 
-  test('includes cached events beyond the pages read while offline', () => {
-    expect(mergeHistoryEvents(firstPage, [oldest], true)).toEqual([middle, oldest]);
-  });
+  expect(pager.getPages()).toMatchObject({ events: [events[160]], status: 'complete' });
+});
+
+test('makes no further request after pauseLoading', async () => {
+  const fetchEvents = createPageSource(createEvents(500));
+  const pager = createHistoryPager(fetchEvents, 'nobody');
+
+  const load = pager.resumeLoading();
+  pager.pauseLoading();
+  await load;
+
+  expect(fetchEvents).toHaveBeenCalledTimes(1);
+});
+
+test('adds a page once when a paused load is resumed before its response', async () => {
+  const events = createEvents(10);
+  const pager = createHistoryPager(createPageSource(events), '');
+
+  const firstLoad = pager.resumeLoading();
+  pager.pauseLoading();
+  await Promise.all([firstLoad, pager.resumeLoading()]);
+
+  expect(pager.getPages().events).toEqual(events);
+});
+
+test('ignores loadNextPage during a load', async () => {
+  const fetchEvents = createPageSource(createEvents(500));
+  const pager = createHistoryPager(fetchEvents, '');
+
+  await Promise.all([pager.resumeLoading(), pager.loadNextPage()]);
+
+  expect(fetchEvents).toHaveBeenCalledTimes(1);
+});
+
+test('resumes at the page that failed', async () => {
+  const events = createEvents(70);
+  const fetchEvents = createPageSource(events);
+  const pager = createHistoryPager(fetchEvents, '');
+  await pager.resumeLoading();
+  fetchEvents.mockRejectedValueOnce(new Error('query failed'));
+  await pager.loadNextPage();
+  expect(pager.getPages().status).toBe('failed');
+
+  await pager.resumeLoading();
+
+  expect(pager.getPages()).toMatchObject({ events, status: 'complete' });
 });

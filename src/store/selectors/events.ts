@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import type { AccessEvent, Movement, TimeRange, Visit } from '@domain';
+import type { AccessEvent, Movement, TimeRange } from '@domain';
+
+import { getExitEventId } from '@domain';
 
 import type { AppState } from '../createStore';
 import type { SendState } from '../outboxItems';
@@ -15,16 +17,12 @@ function selectCachedEvents(state: AppState): Record<string, AccessEvent> {
   return state.cache.accessEvents;
 }
 
-function selectCachedVisits(state: AppState): Record<string, Visit> {
-  return state.cache.visits;
-}
-
 function selectToday(state: AppState): TimeRange | null {
   return state.status.today;
 }
 
 // What depends only on the cache is memoized separately, so that Admit does not recompute it.
-const selectSortedCachedEvents = createSelector([selectCachedEvents], (events) =>
+export const selectSortedCachedEvents = createSelector([selectCachedEvents], (events) =>
   Object.values(events).sort(compareEvents),
 );
 
@@ -33,31 +31,13 @@ const selectCachedTodayCounts = createSelector(
   countMovements,
 );
 
-const selectCachedExitVisitIds = createSelector(
-  [selectSortedCachedEvents],
-  (events) =>
-    new Set(events.filter(({ movement }) => movement === 'exit').map(({ visitId }) => visitId)),
-);
-
-const selectCachedInsideVisits = createSelector(
-  [selectCachedVisits, selectCachedExitVisitIds],
-  (visits, exitVisitIds) =>
-    Object.values(visits)
-      .filter(({ id, state }) => state === 'inside' && !exitVisitIds.has(id))
-      .sort(compareVisits),
-);
-
-function compareVisits(left: Visit, right: Visit): number {
-  return right.entryAt - left.entryAt;
-}
-
 /** Newest first. A missed exit has the time of the entry that closed it, and lists below it. */
 export function compareEvents(left: AccessEvent, right: AccessEvent): number {
   return right.at - left.at || Number(left.missedExit ?? false) - Number(right.missedExit ?? false);
 }
 
 /** The events in the outbox that the server state does not hold yet, newest first. */
-export const selectPendingEvents = createSelector(
+const selectPendingEvents = createSelector(
   [selectPendingRecords, selectCachedEvents],
   (pending, cachedEvents) =>
     [...pending.events.values()]
@@ -82,25 +62,10 @@ export const selectLatestEvents = createSelector(
       .slice(0, LATEST_EVENT_COUNT),
 );
 
-/** The cached and pending visits that have no exit, newest first. */
-export const selectInsideVisits = createSelector(
-  [selectCachedVisits, selectCachedInsideVisits, selectCachedExitVisitIds, selectPendingRecords],
-  (cachedVisits, cachedInsideVisits, cachedExitVisitIds, pending) =>
-    [...pending.visits.values()]
-      .filter(({ id }) => !cachedVisits[id] && !cachedExitVisitIds.has(id))
-      .reverse()
-      .concat(cachedInsideVisits)
-      .filter(({ id }) => !pending.exitVisitIds.has(id))
-      .sort(compareVisits),
-);
-
-export function selectInsideVisitOfPass(state: AppState, passId: string): Visit | undefined {
-  return selectInsideVisits(state).find((visit) => visit.passId === passId);
-}
-
-/** True when the visit is in the outbox or the cache. */
-export function selectHasVisit(state: AppState, visitId: string): boolean {
-  return selectPendingRecords(state).visits.has(visitId) || visitId in state.cache.visits;
+/** The cached or pending exit of the visit. */
+export function selectExitEvent(state: AppState, visitId: string): AccessEvent | undefined {
+  const eventId = getExitEventId(visitId);
+  return state.cache.accessEvents[eventId] ?? selectPendingRecords(state).events.get(eventId);
 }
 
 /** By event id. An event that is not in the outbox has no entry. */
