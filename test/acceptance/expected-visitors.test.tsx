@@ -34,7 +34,7 @@ test('searches the cached passes offline', async () => {
   expect(app.getByText('Laura Mendez')).toBeOnTheScreen();
 });
 
-test('gives no green and no Admit for a name alone', async () => {
+test('offers no valid result and no Admit without a code', async () => {
   const { app } = await renderAppWithPass();
 
   await selectExpectedVisitor(app);
@@ -79,7 +79,7 @@ test('follows the photo requirement of the pass', async () => {
   await app.findByRole('button', { disabled: false, name: 'Ask host' });
 });
 
-test('says that a pass was revoked after its selection, and admits without it', async () => {
+test('admits without a pass that was revoked after its selection', async () => {
   const { app, fixture, pass } = await renderAppWithPass();
   await selectExpectedVisitor(app);
 
@@ -91,7 +91,7 @@ test('says that a pass was revoked after its selection, and admits without it', 
   expect(visit.passId).toBeUndefined();
 });
 
-test('asks before an expected visitor replaces the entry of somebody else', async () => {
+test('requires a confirmation before an expected visitor replaces a draft', async () => {
   const { app } = await renderAppWithPass();
   await fillManualEntry(app, 'Daniel Okafor');
   await pressButton(app, 'Expected visitors');

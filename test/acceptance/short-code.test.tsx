@@ -11,7 +11,7 @@ async function openScanner() {
   return { app, fixture, ...issuedPass };
 }
 
-test('a short code admits its visitor, whatever its case, spaces and hyphens', async () => {
+test('a short code admits its visitor, regardless of case, spaces and hyphens', async () => {
   const { app, fixture, pass, shortCode } = await openScanner();
 
   await submitTypedCode(app, ` ${shortCode.slice(0, 4).toLowerCase()} - ${shortCode.slice(4)} `);
@@ -23,7 +23,7 @@ test('a short code admits its visitor, whatever its case, spaces and hyphens', a
   ]);
 });
 
-test('a mistyped short code comes back for correction', async () => {
+test('a mistyped short code is restored for correction', async () => {
   const { app, shortCode } = await openScanner();
   const mistypedCode = `${shortCode.startsWith('A') ? 'B' : 'A'}${shortCode.slice(1)}`;
 

@@ -1,17 +1,12 @@
-import { selectPass, selectPassCount, selectPassesSyncedAt, selectSyncState } from '@/store';
-import { signIn } from '@/sync/session/signIn';
+import { selectPass, selectPassCount, selectPassesSyncedAt } from '@/store';
 import { DAY_MS, MINUTE_MS, toDocumentData } from '@domain';
 
+import { startGate } from '../app/gate/scanDriver';
 import { addTestCleanup, createSiteFixture, getAdminServices, waitUntil } from '../support';
-import { createPhone } from '../support/phone/createPhone';
 import { createPassRecord } from '../support/records';
 
 async function startSyncedPhone(fixture) {
-  const [guard, phone] = await Promise.all([fixture.addStaff(), createPhone()]);
-  const runtime = await phone.startRuntime();
-  await signIn(runtime, guard.email, guard.password);
-  await waitUntil(() => selectSyncState(runtime.store.getState()) === 'synced');
-  return { phone, runtime };
+  return startGate(await fixture.addStaff());
 }
 
 /** Stores passes with the given `updatedAt`, which the server's own writes would replace. */
@@ -90,9 +85,11 @@ test('the cached passes are refreshed every 5 min', async () => {
   const { runtime } = await startSyncedPhone(await createSiteFixture());
   const getSyncedAt = () => selectPassesSyncedAt(runtime.store.getState());
   const firstSyncedAt = getSyncedAt();
-  const [refresh] = setIntervalSpy.mock.calls.findLast(([, delayMs]) => delayMs === 5 * MINUTE_MS);
+  const [refreshDownloads] = setIntervalSpy.mock.calls.findLast(
+    ([, delayMs]) => delayMs === 5 * MINUTE_MS,
+  );
 
-  refresh();
+  refreshDownloads();
 
   await waitUntil(() => expect(getSyncedAt()).toBeGreaterThan(firstSyncedAt));
 });

@@ -56,7 +56,7 @@ function checkShift(seed: number) {
   return fc.assert(fc.asyncProperty(shiftSteps, runShift), { ...options, seed });
 }
 
-// Two shifts at once overlap their waits. More would slow each write, for which the emulator
+// Two concurrent shifts overlap their waits. More would slow each write, for which the emulator
 // evaluates every open listener.
 const seeds = Array.from({ length: SHIFT_COUNT }, (_, index) => FIRST_SEED + index);
 const seedBatches = Array.from({ length: Math.ceil(SHIFT_COUNT / BATCH_SIZE) }, (_, index) => ({

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { selectSyncState } from '@/store';
 import { admitVisitor } from '@/sync/records/admitVisitor';
-import { signIn } from '@/sync/session/signIn';
 
 import { SAMPLE_JPEG_BASE64 } from '../../dev/fakes/sampleJpeg';
+import { startGate } from '../app/gate/scanDriver';
 import { createSiteFixture, createVisitEntry, waitUntil } from '../support';
-import { createPhone } from '../support/phone/createPhone';
 
 const CONSOLE_METHODS = ['debug', 'error', 'info', 'log', 'warn'] as const;
 
@@ -15,14 +13,8 @@ afterEach(() => jest.restoreAllMocks());
 /** Queues an entry with a photo while offline, and returns the text that must stay private. */
 async function queueEntry() {
   const fixture = await createSiteFixture();
-  const [guard, issuedPass, phone] = await Promise.all([
-    fixture.addStaff(),
-    fixture.addPass(),
-    createPhone(),
-  ]);
-  const runtime = await phone.startRuntime();
-  await signIn(runtime, guard.email, guard.password);
-  await waitUntil(() => selectSyncState(runtime.store.getState()) === 'synced');
+  const [guard, issuedPass] = await Promise.all([fixture.addStaff(), fixture.addPass()]);
+  const { phone, runtime } = await startGate(guard);
   phone.goOffline();
   const photoKey = await runtime.photos.savePhoto(SAMPLE_JPEG_BASE64);
   const entry = createVisitEntry(issuedPass, {

@@ -3,13 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@domain';
 
 import { callAs, createSiteFixture, createVisitEntry } from '../support';
-import { createGateFixture } from './gateFixture';
+import { createStaffedSite } from './createStaffedSite';
 
 let gate;
 let otherSite;
 
 beforeAll(async () => {
-  [gate, otherSite] = await Promise.all([createGateFixture(), createSiteFixture()]);
+  [gate, otherSite] = await Promise.all([createStaffedSite(), createSiteFixture()]);
   const watchlistEntry = { id: randomUUID(), kind: 'plate', reason: 'Theft', value: 'BAD-123' };
   await callAs(gate.supervisor, 'addWatchlistEntry', watchlistEntry);
 });
@@ -21,8 +21,8 @@ async function addUsedPass() {
 }
 
 async function addRevokedPass() {
-  const issued = await gate.addPass();
-  return { ...issued, pass: await gate.revokePass(issued.pass.id) };
+  const issuedPass = await gate.addPass();
+  return { ...issuedPass, pass: await gate.revokePass(issuedPass.pass.id) };
 }
 
 describe.each([
@@ -76,8 +76,8 @@ describe.each([
 
 describe('record mode', () => {
   test('raises no alert for a pass that was revoked after entryAt', async () => {
-    const issued = await addRevokedPass();
-    const entry = createVisitEntry(issued, { entryAt: issued.pass.revokedAt - 1 });
+    const issuedPass = await addRevokedPass();
+    const entry = createVisitEntry(issuedPass, { entryAt: issuedPass.pass.revokedAt - 1 });
 
     const { pass } = await gate.recordEntry(entry);
 
@@ -86,8 +86,8 @@ describe('record mode', () => {
   });
 
   test('raises no alert for a pass that expired after entryAt', async () => {
-    const issued = await gate.addExpiredPass();
-    const entry = createVisitEntry(issued, { entryAt: issued.pass.validTo });
+    const issuedPass = await gate.addExpiredPass();
+    const entry = createVisitEntry(issuedPass, { entryAt: issuedPass.pass.validTo });
 
     await gate.recordEntry(entry);
 
@@ -102,14 +102,22 @@ describe('record mode', () => {
     expect(await gate.getAlertProblems(entry.id)).toEqual(['already_used']);
   });
 
-  test('lists several problems in one alert with one push', async () => {
-    const entry = createVisitEntry(await gate.addExpiredPass({ requirePhoto: true }));
+  describe('with several problems and a replay', () => {
+    let entry;
 
-    await gate.recordEntry(entry);
-    await gate.recordEntry(entry);
+    beforeAll(async () => {
+      entry = createVisitEntry(await gate.addExpiredPass({ requirePhoto: true }));
+      await gate.recordEntry(entry);
+      await gate.recordEntry(entry);
+    });
 
-    expect(await gate.getAlertProblems(entry.id)).toEqual(['expired', 'photo_missing']);
-    expect(await gate.waitForPushes(gate.supervisor, entry.id)).toHaveLength(1);
+    test('lists the problems in one alert', async () => {
+      expect(await gate.getAlertProblems(entry.id)).toEqual(['expired', 'photo_missing']);
+    });
+
+    test('sends one push', async () => {
+      expect(await gate.waitForPushes(gate.supervisor, entry.id)).toHaveLength(1);
+    });
   });
 
   test('stores a visit to an unknown unit under the label from the phone', async () => {
@@ -131,11 +139,11 @@ describe('record mode', () => {
 });
 
 describe('request mode', () => {
-  test('judges the window at the server time, not at entryAt', async () => {
-    const issued = await gate.addExpiredPass();
+  test('checks the window at the server time, not at entryAt', async () => {
+    const issuedPass = await gate.addExpiredPass();
 
     const result = await gate.requestEntry(
-      createVisitEntry(issued, { entryAt: issued.pass.validTo }),
+      createVisitEntry(issuedPass, { entryAt: issuedPass.pass.validTo }),
     );
 
     expect(result.problem).toBe('expired');
@@ -167,7 +175,7 @@ describe('request mode', () => {
   });
 
   test('admits only with a photo when the site requires one', async () => {
-    const { createPhotoKey, createWalkInEntry, requestEntry } = await createGateFixture({
+    const { createPhotoKey, createWalkInEntry, requestEntry } = await createStaffedSite({
       photoRequired: true,
     });
 
@@ -175,16 +183,5 @@ describe('request mode', () => {
     const withPhoto = await requestEntry(createWalkInEntry({ photoKey: createPhotoKey() }));
 
     expect([withoutPhoto.problem, withPhoto.outcome]).toEqual(['photo_missing', 'admitted']);
-  });
-});
-
-describe('resolveSupervisorAlert', () => {
-  test('stores who resolved the alert', async () => {
-    const { id } = await gate.addVisit(gate.guard, { issuedPass: await gate.addExpiredPass() });
-
-    const { alert } = await callAs(gate.supervisor, 'resolveSupervisorAlert', { alertId: id });
-
-    expect(alert).toMatchObject({ resolvedBy: gate.supervisor.id, state: 'resolved' });
-    expect(await gate.getRecord('supervisorAlerts', id)).toEqual(alert);
   });
 });

@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { APPROVAL_TIMEOUT_MS, APPROVAL_VALIDITY_MS } from '@domain';
 
 import { callAs } from '../support';
-import { createGateFixture } from './gateFixture';
+import { createStaffedSite } from './createStaffedSite';
 
 let gate;
 
 beforeAll(async () => {
-  gate = await createGateFixture();
+  gate = await createStaffedSite();
 });
 
 async function requestApproval(fields = {}) {
@@ -86,11 +86,11 @@ describe('respondToApproval', () => {
   });
 
   test('refuses a resident of another unit', async () => {
-    const neighbor = await gate.addResident();
-    await gate.addUnit('B-202', { residents: [neighbor] });
+    const otherResident = await gate.addResident();
+    await gate.addUnit('B-202', { residents: [otherResident] });
 
     await expect(
-      answerRequest(await requestApproval(), 'approved', neighbor),
+      answerRequest(await requestApproval(), 'approved', otherResident),
     ).rejects.toMatchObject({
       code: 'functions/permission-denied',
     });
@@ -123,11 +123,18 @@ describe('cancelApproval', () => {
 });
 
 describe('admitVisit with approval host', () => {
-  test('admits an approved visitor and links the request', async () => {
+  test('admits an approved visitor', async () => {
+    const entry = createHostEntry(await addAnsweredRequest('approved'));
+
+    expect((await gate.requestEntry(entry)).visits).toMatchObject([{ approval: 'host' }]);
+  });
+
+  test('stores the visitId on the request', async () => {
     const request = await addAnsweredRequest('approved');
     const entry = createHostEntry(request);
 
-    expect((await gate.requestEntry(entry)).visits).toMatchObject([{ approval: 'host' }]);
+    await gate.requestEntry(entry);
+
     expect((await gate.getRecord('approvalRequests', request.id)).visitId).toBe(entry.id);
   });
 
@@ -189,7 +196,7 @@ describe('an override', () => {
     expect(await gate.getAlertProblems(entry.id)).toBeUndefined();
   });
 
-  test('raises host_declined after a decline', async () => {
+  test('raises host_declined when the host has already declined', async () => {
     const request = await addAnsweredRequest('declined');
     const entry = gate.createWalkInEntry({ approvalRequestId: request.id });
 
@@ -198,15 +205,23 @@ describe('an override', () => {
     expect(await gate.getAlertProblems(entry.id)).toEqual(['host_declined']);
   });
 
-  test('raises host_declined before a decline', async () => {
-    const request = await requestApproval();
-    const entry = gate.createWalkInEntry({ approvalRequestId: request.id });
-    await gate.recordEntry(entry);
+  describe('that the host declines later', () => {
+    let entry;
 
-    await answerRequest(request, 'declined');
+    beforeAll(async () => {
+      const request = await requestApproval();
+      entry = gate.createWalkInEntry({ approvalRequestId: request.id });
+      await gate.recordEntry(entry);
+      await answerRequest(request, 'declined');
+    });
 
-    expect(await gate.getAlertProblems(entry.id)).toEqual(['host_declined']);
-    expect(await gate.waitForPushes(gate.supervisor, entry.id)).toHaveLength(1);
+    test('raises host_declined', async () => {
+      expect(await gate.getAlertProblems(entry.id)).toEqual(['host_declined']);
+    });
+
+    test('sends one push to the supervisor', async () => {
+      expect(await gate.waitForPushes(gate.supervisor, entry.id)).toHaveLength(1);
+    });
   });
 
   test('reopens the resolved alert of the visit when the host declines', async () => {

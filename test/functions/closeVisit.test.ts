@@ -3,12 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS } from '@domain';
 
 import { callAs } from '../support';
-import { createGateFixture } from './gateFixture';
+import { createStaffedSite } from './createStaffedSite';
 
 let gate;
 
 beforeAll(async () => {
-  gate = await createGateFixture();
+  gate = await createStaffedSite();
 });
 
 function closeVisit(visitId, fields = {}) {
@@ -20,13 +20,20 @@ function closeVisit(visitId, fields = {}) {
   });
 }
 
-test('closes the visit and stores an exit event with the note', async () => {
+test('stores the visit as exited', async () => {
   const { id } = await gate.addVisit(gate.guard);
 
   const { outcome, visit } = await closeVisit(id, { note: ' Left on foot ' });
 
   expect(outcome).toBe('closed');
   expect(await gate.getRecord('visits', id)).toEqual({ ...visit, state: 'exited' });
+});
+
+test('stores an exit event with the trimmed note', async () => {
+  const { id } = await gate.addVisit(gate.guard);
+
+  const { visit } = await closeVisit(id, { note: ' Left on foot ' });
+
   expect(await gate.getRecord('accessEvents', `${id}-exit`)).toMatchObject({
     at: visit.exitAt,
     movement: 'exit',
@@ -62,7 +69,7 @@ test('replaces a missed exit with the logged exit', async () => {
   expect(event.missedExit).toBeUndefined();
 });
 
-test('raises an early exitAt to entryAt', async () => {
+test('clamps an early exitAt to entryAt', async () => {
   const { entryAt, id } = await gate.addVisit(gate.guard);
 
   const { visit } = await closeVisit(id, { exitAt: entryAt - HOUR_MS });

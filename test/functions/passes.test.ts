@@ -3,13 +3,13 @@ import { createHash } from 'node:crypto';
 import { HOUR_MS, parseQrPayload, parseShortCode } from '@domain';
 
 import { callAs, createSiteFixture } from '../support';
-import { createGateFixture } from './gateFixture';
+import { createStaffedSite } from './createStaffedSite';
 
 let gate;
 let otherSite;
 
 beforeAll(async () => {
-  [gate, otherSite] = await Promise.all([createGateFixture(), createSiteFixture()]);
+  [gate, otherSite] = await Promise.all([createStaffedSite(), createSiteFixture()]);
 });
 
 const validateCode = (code) => callAs(gate.guard, 'validatePass', { code });
@@ -38,11 +38,16 @@ describe('issuePass', () => {
     expect(pass.signatureHash).toBe(createHash('sha256').update(signature).digest('hex'));
   });
 
+  test('returns a canonical short code', async () => {
+    const { shortCode } = await issuePassAs(gate.resident);
+
+    expect(parseShortCode(shortCode)).toBe(shortCode);
+  });
+
   test('does not store the short code', async () => {
     const { shortCode } = await issuePassAs(gate.resident);
 
     const records = [await gate.getRecords('passes'), await gate.getRecords('passCodes')];
-    expect(parseShortCode(shortCode)).toBe(shortCode);
     expect(JSON.stringify(records)).not.toContain(shortCode);
     expect(await gate.getRecord('passCodes', shortCode)).toBeUndefined();
   });
@@ -57,20 +62,27 @@ describe('issuePass', () => {
 });
 
 describe('revokePass', () => {
-  test('revokes the pass and advances updatedAt', async () => {
-    const issued = await gate.addPass();
+  test('sets the status to revoked', async () => {
+    const issuedPass = await gate.addPass();
 
-    const { pass } = await callAs(gate.resident, 'revokePass', { passId: issued.pass.id });
+    const { pass } = await callAs(gate.resident, 'revokePass', { passId: issuedPass.pass.id });
 
     expect(pass.status).toBe('revoked');
-    expect(pass.updatedAt).toBeGreaterThan(issued.pass.updatedAt);
+  });
+
+  test('advances updatedAt', async () => {
+    const issuedPass = await gate.addPass();
+
+    const { pass } = await callAs(gate.resident, 'revokePass', { passId: issuedPass.pass.id });
+
+    expect(pass.updatedAt).toBeGreaterThan(issuedPass.pass.updatedAt);
   });
 
   test('keeps the first revokedAt', async () => {
-    const issued = await gate.addPass();
-    const { revokedAt } = await gate.revokePass(issued.pass.id);
+    const issuedPass = await gate.addPass();
+    const { revokedAt } = await gate.revokePass(issuedPass.pass.id);
 
-    const { pass } = await callAs(gate.resident, 'revokePass', { passId: issued.pass.id });
+    const { pass } = await callAs(gate.resident, 'revokePass', { passId: issuedPass.pass.id });
 
     expect(pass.revokedAt).toBe(revokedAt);
   });
@@ -95,7 +107,7 @@ describe('validatePass', () => {
   });
 
   test.each([
-    ['text that is no code', () => 'https://example.test/menu'],
+    ['text that is not a code', () => 'https://example.test/menu'],
     ['an unknown short code', () => '22222222'],
     ['an altered signature', ({ qrText }) => `${qrText}A`],
     ['an altered pass id', ({ pass, qrText }) => qrText.replace(pass.id, 'another-pass')],
@@ -108,9 +120,9 @@ describe('validatePass', () => {
   test.each(['qrText', 'shortCode'])(
     'reports wrong_site and no pass for a foreign %s',
     async (field) => {
-      const issued = await otherSite.addPass();
+      const issuedPass = await otherSite.addPass();
 
-      const result = await validateCode(issued[field]);
+      const result = await validateCode(issuedPass[field]);
 
       expect(result).toEqual({ rejectionReason: 'wrong_site', serverNowMs: expect.any(Number) });
     },

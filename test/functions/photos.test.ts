@@ -3,7 +3,7 @@ import { MAX_PHOTO_BYTES } from '@domain';
 import { FUNCTIONS_BASE_URL } from '../../dev/emulators/config';
 import { createFakePhotoStorage } from '../../dev/functions/createFakePhotoStorage';
 import { callAs } from '../support';
-import { createGateFixture } from './gateFixture';
+import { createStaffedSite } from './createStaffedSite';
 
 const PHOTO_BYTES = Buffer.from([0xff, 0xd8, 0xff, 0xd9]);
 const photoStorage = createFakePhotoStorage(`${FUNCTIONS_BASE_URL}/servePhoto`);
@@ -11,7 +11,7 @@ const photoStorage = createFakePhotoStorage(`${FUNCTIONS_BASE_URL}/servePhoto`);
 let gate;
 
 beforeAll(async () => {
-  gate = await createGateFixture();
+  gate = await createStaffedSite();
 });
 
 const signUpload = (photoKey = gate.createPhotoKey()) =>
@@ -35,7 +35,7 @@ async function addPhoto() {
 }
 
 describe('the callables', () => {
-  test('give a colleague the bytes that the owner uploaded', async () => {
+  test('give another staff member the bytes that the owner uploaded', async () => {
     const { url } = await signDownload(await addPhoto());
 
     expect(await sendRequest(url)).toEqual({ body: PHOTO_BYTES, status: 200 });

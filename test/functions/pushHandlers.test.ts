@@ -61,12 +61,17 @@ const getStoredAlert = ({ id }) => getRecord(getReference(firestore, 'panicAlert
 const getRecipients = () => new Set(send.mock.calls.flatMap(([userIds]) => userIds));
 
 describe('pushPanicAlert', () => {
-  test('reaches the enabled supervisors and admins of the site', async () => {
+  test('sends to the enabled supervisors and admins of the site', async () => {
+    await pushPanicAlert(context, await addPanicAlert());
+
+    expect(getRecipients()).toEqual(new Set([admin.id, supervisor.id]));
+  });
+
+  test('stores the number of deliveries as reachedCount', async () => {
     const alert = await addPanicAlert();
 
     await pushPanicAlert(context, alert);
 
-    expect(getRecipients()).toEqual(new Set([admin.id, supervisor.id]));
     expect((await getStoredAlert(alert)).reachedCount).toBe(2);
   });
 
@@ -103,7 +108,7 @@ describe('pushPanicAlert', () => {
     expect(lease.get(fieldPath).toMillis()).toBeGreaterThan(lease.get('expiresAt').toMillis());
   });
 
-  test('takes over the expired lease of a delivery that crashed', async () => {
+  test('acquires the expired lease of a crashed delivery', async () => {
     const alert = await addPanicAlert();
     await firestore.doc(`triggerLeases/panic-${alert.id}`).set({ expiresAt: new Date(0) });
 
@@ -144,7 +149,7 @@ describe('resendPanicAlert', () => {
     },
   );
 
-  test('keeps the earlier reachedCount when the re-send reaches nobody', async () => {
+  test('keeps the earlier reachedCount when the re-send has no delivery', async () => {
     send.mockResolvedValue({ deliveredUserIds: [] });
     const alert = await addPanicAlert(guard, { reachedCount: 2 });
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { HOUR_MS, SESSION_DURATION_MS, SESSION_GRACE_MS } from '@domain';
 
 import { callAs } from '../support';
-import { createGateFixture } from './gateFixture';
+import { createStaffedSite } from './createStaffedSite';
 
 const SESSION_EXPIRED = {
   code: 'functions/unauthenticated',
@@ -13,7 +13,7 @@ const SESSION_EXPIRED = {
 let gate;
 
 beforeAll(async () => {
-  gate = await createGateFixture();
+  gate = await createStaffedSite();
 });
 
 /** Returns the instant at which the session of the guard expired. */

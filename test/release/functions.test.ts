@@ -47,11 +47,14 @@ test('a clean copy exports every callable and trigger', () => {
   expect(loadFunctionNames().sort()).toEqual([...callableNames, ...TRIGGER_NAMES].sort());
 });
 
-test('the bundle contains no dev module and no dev signing key', () => {
+test('the bundle contains no dev or test module', () => {
   const bundle = readFileSync(bundlePath, 'utf8');
 
-  // esbuild starts each module with a comment that holds its path.
+  // esbuild starts each module with a comment that contains its path.
   expect(bundle).toMatch(/^\/\/ domain\//m);
   expect(bundle).not.toMatch(/^\/\/ (dev|test)\//m);
-  expect(bundle).not.toContain(DEV_SIGNING_KEY);
+});
+
+test('the bundle does not contain the dev signing key', () => {
+  expect(readFileSync(bundlePath, 'utf8')).not.toContain(DEV_SIGNING_KEY);
 });

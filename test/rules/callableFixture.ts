@@ -50,7 +50,7 @@ async function createTargets(fixture: SiteFixture, guard: TestUser) {
     return id;
   }
 
-  // A receivedAt in the past spares the resend trigger its delay.
+  // A receivedAt in the past makes the resend trigger skip its delay.
   function saveClientRecord(name: ClientCollectionName) {
     const receivedAt = Date.now() - HOUR_MS;
     return saveRecord(name, createRecordFixture(name, guard.id, { receivedAt }));

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { MINUTE_MS } from '@domain';
 
 import { createSiteFixture, waitUntil } from '../../support';
 import { createPhone, pressButton } from '../../support/phone';
+import { addIncident } from '../../support/phone/incidentActions';
 import { addPanicAlert } from '../../support/phone/panicActions';
 import { renderSyncedApp } from '../../support/phone/visitActions';
 
@@ -39,23 +38,8 @@ async function addPassConflict() {
 }
 
 async function addHighSeverityIncident() {
-  const id = randomUUID();
-  await fixture.saveRecord('incidents', {
-    category: 'intrusion',
-    createdAt: Date.now(),
-    description: 'The lock is broken.',
-    id,
-    photoKeys: [],
-    reportedBy: guard.id,
-    reportedByName: guard.displayName,
-    severity: 'high',
-    siteId: fixture.site.id,
-    status: 'open',
-    statusHistory: [],
-    title: 'Forced door',
-    updatedAt: Date.now(),
-  });
-  return id;
+  const fields = { description: 'The lock is broken.', severity: 'high', title: 'Forced door' };
+  return (await addIncident(fixture, guard, fields)).id;
 }
 
 describe('unanswered panic alert', () => {
@@ -70,7 +54,7 @@ describe('unanswered panic alert', () => {
     await waitUntil(() => expect(app.queryByRole('button', { name: BANNER_NAME })).toBeNull());
   });
 
-  test('names nobody on the lock screen', async () => {
+  test('hides guardName on the lock screen', async () => {
     await addPanicAlert(fixture, guard);
     const app = await renderSyncedApp(supervisor, phone);
 
@@ -116,7 +100,7 @@ describe('unanswered panic alert', () => {
   });
 });
 
-test('does not claim that there are no alerts while offline', async () => {
+test('replaces the empty state with the offline state', async () => {
   const app = await openAlerts(supervisor);
   await app.findByText('No active alerts');
 
@@ -135,7 +119,7 @@ test('opens a high-severity incident', async () => {
   expect(await app.findByText('The lock is broken.')).toBeOnTheScreen();
 });
 
-test('explains a pass conflict and resolves it', async () => {
+test('resolves a pass conflict from its detail screen', async () => {
   const alertId = await addPassConflict();
   const app = await openAlerts(supervisor);
   await pressButton(app, /^Single-use pass used twice, Laura Mendez/);

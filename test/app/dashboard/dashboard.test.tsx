@@ -106,7 +106,7 @@ test('counts supervisor alerts apart from active alerts, for supervisors only', 
   expect(guardApp.queryByText('Supervisor alerts')).toBeNull();
 });
 
-test('lists only as much recent activity as fits under the counters', async () => {
+test('limits the recent activity rows to the height below the counters', async () => {
   await fixture.addVisit(guard, { entryAt: Date.now() - HOUR_MS, visitorName: 'Hana Kim' });
   await fixture.addVisit(guard, { visitorName: 'Rui Costa' });
   const app = await renderSyncedApp(guard);

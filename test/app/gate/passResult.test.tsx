@@ -50,17 +50,17 @@ function formatSiteTime(instantMs) {
 }
 
 describe('banner', () => {
-  test('is amber when the server stalls, and green when it answers after all', async () => {
+  test('is amber when the server stalls, and green after its late response', async () => {
     const { qrText } = await fixture.addPass();
     const app = await renderSyncedApp(guard);
-    const releaseAnswer = app.phone.network.addRule({
+    const releaseResponse = app.phone.network.addRule({
       action: { kind: 'hold' },
       target: 'validatePass',
     });
 
     await scanFromDashboard(app, qrText);
     await expectBanner(app, 'amber', 'Verified offline');
-    releaseAnswer();
+    releaseResponse();
     await expectBanner(app, 'green', 'Valid pass');
 
     await waitUntil(() =>
@@ -198,7 +198,7 @@ describe('Admit', () => {
 });
 
 describe('input', () => {
-  test('takes the last plate of the pass with one tap', async () => {
+  test('fills in the lastPlate of the pass with one press', async () => {
     const issuedPass = await fixture.addPass({ type: 'permanent' });
     await fixture.addVisit(guard, { issuedPass, plate: 'KLM-482' });
     const app = await openGreenResult(issuedPass);
@@ -208,7 +208,7 @@ describe('input', () => {
     expect(app.getByLabelText('Plate')).toHaveDisplayValue('KLM-482');
   });
 
-  test('survives process death, and is gone on the next visit', async () => {
+  test('is restored after process death, for that visit only', async () => {
     const issuedPass = await fixture.addPass({ type: 'permanent' });
     const killedApp = await openGreenResult(issuedPass);
     const { appState } = killedApp.phone.controls;

@@ -18,11 +18,11 @@ export async function startGate(guard) {
     const scan = createScan(runtime, code);
     const results = [];
     scan.subscribe(() => results.push(scan.getState().result));
-    const leave = scan.startChecks();
-    phone.onProcessExit(leave);
+    const leaveScreen = scan.startChecks();
+    phone.onProcessExit(leaveScreen);
     const waitForResult = (expected) =>
       waitUntil(() => expect(scan.getState().result).toMatchObject(expected));
-    return { ...scan, leave, results, waitForResult };
+    return { ...scan, leaveScreen, results, waitForResult };
   }
 
   return { phone, runtime, startScan, waitForSync };

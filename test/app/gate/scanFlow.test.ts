@@ -6,7 +6,7 @@ import { createGateFixture } from '../../support/phone/gateActions';
 import { startGate } from './scanDriver';
 
 const HOLD_VALIDATION = { action: { kind: 'hold' }, target: 'validatePass' };
-const ON_FOOT = { companions: 0 };
+const NO_VEHICLE = { companions: 0 };
 
 let fixture;
 let guard;
@@ -16,14 +16,14 @@ beforeEach(async () => {
 });
 
 async function getEventsAfterLeaving(gate, scan) {
-  scan.leave();
+  scan.leaveScreen();
   gate.phone.goOnline();
   await gate.waitForSync();
   return fixture.getRecords('accessEvents');
 }
 
 describe('validation', () => {
-  test('shows the cached details while it checks, and then lets the cache decide', async () => {
+  test('shows the cached details while it checks, and then the offline result', async () => {
     const { pass, qrText } = await fixture.addPass();
     const gate = await startGate(guard);
     gate.phone.stallNetwork();
@@ -69,7 +69,7 @@ describe('validation', () => {
     gate.phone.network.addRule({ action: { kind: 'status', status: 503 }, target: 'admitVisit' });
     const firstScan = gate.startScan(qrText);
     await firstScan.waitForResult({ status: 'valid' });
-    await firstScan.admitEntry(ON_FOOT);
+    await firstScan.admitEntry(NO_VEHICLE);
 
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ reason: 'already_used' });
@@ -88,7 +88,7 @@ describe('validation', () => {
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ cause: 'access_refused', status: 'unverified' });
 
-    expect(await scan.admitEntry(ON_FOOT)).toBeNull();
+    expect(await scan.admitEntry(NO_VEHICLE)).toBeNull();
     expect(await getEventsAfterLeaving(gate, scan)).toEqual([]);
   });
 
@@ -100,7 +100,7 @@ describe('validation', () => {
     await fixture.revokePass(pass.id);
     await scan.waitForResult({ reason: 'revoked' });
 
-    expect(await scan.admitEntry(ON_FOOT)).toBeNull();
+    expect(await scan.admitEntry(NO_VEHICLE)).toBeNull();
   });
 
   test('refuses Admit when the pass has expired since the result', async () => {
@@ -112,7 +112,7 @@ describe('validation', () => {
 
     gate.phone.controls.clock.advanceClocks(2 * HOUR_MS);
 
-    expect(await scan.admitEntry(ON_FOOT)).toBeNull();
+    expect(await scan.admitEntry(NO_VEHICLE)).toBeNull();
     expect(scan.getState().result.reason).toBe('expired');
   });
 });
@@ -146,21 +146,21 @@ describe('automatic denial', () => {
   });
 
   test.each([
-    ['the answer arrives', ({ releaseAnswer }) => releaseAnswer()],
-    ['the guard leaves', ({ scan }) => scan.leave()],
+    ['the response arrives', ({ releaseResponse }) => releaseResponse()],
+    ['the guard leaves', ({ scan }) => scan.leaveScreen()],
     ['the app goes to the background', ({ appState }) => appState.setVisibility('background')],
-  ])('waits for an outstanding answer until %s', async (_trigger, endWaiting) => {
+  ])('waits for an outstanding response until %s', async (_trigger, endWaiting) => {
     const { qrText } = await fixture.addExpiredPass();
     const gate = await startGate(guard);
-    const releaseAnswer = gate.phone.network.addRule(HOLD_VALIDATION);
+    const releaseResponse = gate.phone.network.addRule(HOLD_VALIDATION);
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ reason: 'expired' });
     expect(scan.getState().denialState).toBe('none');
 
-    endWaiting({ appState: gate.phone.controls.appState, releaseAnswer, scan });
+    endWaiting({ appState: gate.phone.controls.appState, releaseResponse, scan });
     await waitUntil(() => scan.getState().denialState === 'recorded');
 
-    releaseAnswer();
+    releaseResponse();
     expect(await getEventsAfterLeaving(gate, scan)).toMatchObject([{ reason: 'expired' }]);
   });
 
@@ -216,7 +216,7 @@ describe('admission', () => {
     expect(await fixture.getRecords('visits')).toMatchObject([{ id: winningVisit.id }]);
   });
 
-  test('stays green and logs nothing when the server asks for a photo', async () => {
+  test('stays green and logs nothing when the server rejects with photo_missing', async () => {
     const { qrText } = await fixture.addPass();
     const gate = await startGate(guard);
     const scan = gate.startScan(qrText);
@@ -225,7 +225,7 @@ describe('admission', () => {
       .spyOn(gate.runtime.server, 'callFunction')
       .mockResolvedValueOnce({ outcome: 'rejected', problem: 'photo_missing' });
 
-    await scan.admitEntry(ON_FOOT);
+    await scan.admitEntry(NO_VEHICLE);
 
     expect(scan.getState()).toMatchObject({
       denialState: 'none',
@@ -243,7 +243,7 @@ describe('admission', () => {
     await scan.waitForResult({ status: 'verified_offline' });
     await waitUntil(() => gate.runtime.clock.getNowMs() > revokedAt);
 
-    await scan.admitEntry(ON_FOOT);
+    await scan.admitEntry(NO_VEHICLE);
     const [{ createdAt: entryAt }] = selectOutboxItems(gate.runtime.store.getState());
     await getEventsAfterLeaving(gate, scan);
 
@@ -258,7 +258,7 @@ describe('admission', () => {
     const scan = gate.startScan(qrText);
     await scan.waitForResult({ status: 'verified_offline' });
 
-    await scan.admitEntry(ON_FOOT);
+    await scan.admitEntry(NO_VEHICLE);
     await fixture.revokePass(pass.id);
     await getEventsAfterLeaving(gate, scan);
 

@@ -34,7 +34,7 @@ async function openExitScanner() {
 }
 
 describe('camera', () => {
-  test('validates a burst of frames once, and rejects a later scan with the entry time', async () => {
+  test('admits a single-use code once, across repeated frames and a later scan', async () => {
     const { qrText } = await fixture.addPass();
     const { app, clock, scanner } = await openScanner();
     await waitUntil(() => scanner.isActive());
@@ -51,7 +51,7 @@ describe('camera', () => {
     expect(app.getByText(/^Admitted \w+ at \d\d:\d\d$/)).toBeOnTheScreen();
   });
 
-  test('pauses in the background and after 2 min, and one tap resumes it', async () => {
+  test('resumes with one press after a pause by the background or the 2 min timeout', async () => {
     const { app, appState, clock, scanner } = await openScanner();
     await waitUntil(() => scanner.isActive());
 
@@ -67,7 +67,7 @@ describe('camera', () => {
     expect(scanner.isActive()).toBe(true);
   });
 
-  test('starts when the guard allows it, with a torch', async () => {
+  test('enables the torch after the guard grants the permission', async () => {
     const { app, scanner } = await openScanner('requestable');
 
     await pressButton(app, 'Allow camera');
@@ -88,7 +88,7 @@ describe('camera', () => {
     await waitUntil(() => expect(scanner.isActive()).toBe(true));
   });
 
-  test('takes typed QR text after a camera error', async () => {
+  test('accepts typed QR text after a camera error', async () => {
     const { qrText } = await fixture.addPass();
     const { app, scanner } = await openScanner();
     await waitUntil(() => scanner.isActive());
@@ -128,7 +128,7 @@ describe('scan to exit', () => {
     expect(app.phone.network.getRequests('validatePass')).toEqual([]);
   });
 
-  test('says that nobody is inside on a short code, and logs no denial', async () => {
+  test('reports a short code without an open visit, and logs no denial', async () => {
     const { shortCode } = await fixture.addExpiredPass();
     const app = await openExitScanner();
 

@@ -124,7 +124,7 @@ test('lists a new event without another request', async () => {
   expect(pageRequests).not.toHaveBeenCalled();
 });
 
-test('searches the cached events offline and says so', async () => {
+test('searches the cached events offline, with a notice', async () => {
   const events = [{ visitorName: 'Marta Gil' }, { visitorName: 'Omar Haddad' }];
   const app = await signInAsGuard(await createSiteWithEvents(events));
   app.phone.goOffline();

@@ -159,7 +159,7 @@ describe('draft', () => {
     expect(await downloadPhotoBase64(incident.photoKeys[0])).toBe(SAMPLE_JPEG_BASE64);
   });
 
-  test('is gone after the incident is saved', async () => {
+  test('is removed after the incident is saved', async () => {
     await fillIncidentForm(app);
     await saveIncident(app);
 

@@ -91,7 +91,7 @@ test('a failed request is shown and keeps the resolution note', async () => {
   expect(app.getByLabelText('Resolution note')).toHaveDisplayValue('Fence repaired.');
 });
 
-test('offline, the status control is disabled and says why', async () => {
+test('offline, the status control is disabled with its reason', async () => {
   const { app } = await renderIncidentDetail();
 
   act(() => app.phone.goOffline());
@@ -100,7 +100,7 @@ test('offline, the status control is disabled and says why', async () => {
   expect(app.getByRole('button', { name: 'Mark in progress' })).toBeDisabled();
 });
 
-test('the status control of a pending incident is disabled and says why', async () => {
+test('the status control of a pending incident is disabled with its reason', async () => {
   const app = await renderSyncedApp(supervisor);
   app.phone.network.addRule({ action: { kind: 'hold' }, target: 'commit' });
   await fillIncidentForm(app);

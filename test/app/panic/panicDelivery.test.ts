@@ -27,18 +27,11 @@ function sendAlert({ panic, store }) {
 }
 
 describe('location', () => {
-  test('sends the alert without coordinates when the location call never returns', async () => {
-    phone.controls.location.result = 'hang';
-    const { panic } = await startSignedInRuntime(phone, guard);
-
-    panic.raiseAlert();
-
-    const [alert] = await waitForAlerts();
-    expect(alert).not.toHaveProperty('lat');
-  });
-
-  test('sends the alert without coordinates when location is off', async () => {
-    phone.controls.location.result = null;
+  test.each([
+    ['never returns', 'hang'],
+    ['has no fix', null],
+  ])('sends the alert without coordinates when the location call %s', async (_, locationResult) => {
+    phone.controls.location.result = locationResult;
     const { panic } = await startSignedInRuntime(phone, guard);
 
     panic.raiseAlert();
@@ -72,7 +65,7 @@ describe('location', () => {
 });
 
 describe('countdown', () => {
-  test('sends at once when the app goes to the background', async () => {
+  test('sends immediately when the app goes to the background', async () => {
     const runtime = await startSignedInRuntime(phone, guard);
     runtime.panic.raiseAlert();
 
@@ -152,7 +145,7 @@ describe('delivery', () => {
     expect(runtime.store.getState().panic.isSaved).toBe(false);
   });
 
-  test('sends the alert while a storage write never ends', async () => {
+  test('sends the alert while a storage write is stalled', async () => {
     const runtime = await startSignedInRuntime(phone, guard);
     phone.controls.storage.addFault({ kind: 'hold', operation: 'write' });
 

@@ -52,7 +52,7 @@ test('shows an offline alert as queued, then as sent after reconnection', async 
 
 // A gateway without a transport reports every push as undelivered.
 test.each(['undelivered', 'throw'])(
-  'says that no supervisor was reached when the push outcome is %s',
+  'reports that no supervisor was reached when the push outcome is %s',
   async (mode) => {
     await fixture.failPushesTo(supervisor, mode);
     const app = await renderSyncedApp(guard, phone);
@@ -72,7 +72,7 @@ test("calls the site's emergency number", async () => {
   expect(phone.controls.links.calledNumbers).toEqual([EMERGENCY_PHONE]);
 });
 
-test('leads back to an active alert after a restart', async () => {
+test('links to an active alert after a restart', async () => {
   const firstApp = await renderSyncedApp(guard, phone);
   await sendPanicNow(firstApp);
   await firstApp.findByText('The notification reached 1 supervisor.');
@@ -87,7 +87,7 @@ test('leads back to an active alert after a restart', async () => {
   expect(await app.findByRole('heading', { name: 'Alert sent' })).toBeOnTheScreen();
 });
 
-test('forgets a resolved alert once the guard has seen it', async () => {
+test('removes a resolved alert after Done', async () => {
   const app = await renderSyncedApp(guard, phone);
   await sendPanicNow(app);
   const [alert] = await waitUntil(() => fixture.getRecords('panicAlerts'));
@@ -100,7 +100,7 @@ test('forgets a resolved alert once the guard has seen it', async () => {
   expect(app.queryByText('Your panic alert')).toBeNull();
 });
 
-test('explains the hold after a short tap', async () => {
+test('shows the hold hint after a short press', async () => {
   const app = await renderSyncedApp(guard, phone);
 
   fireEvent.press(app.getByRole('button', { name: 'Panic' }));

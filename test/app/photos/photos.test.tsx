@@ -74,7 +74,7 @@ describe('taking a photo', () => {
     expect(await getFileNames(app)).toHaveLength(1);
   });
 
-  test('keeps the first photo and asks for another when a retake fails', async () => {
+  test('keeps the first photo and shows an error when a retake fails', async () => {
     const app = await openPassResult();
     await takePhoto(app);
     app.phone.controls.camera.nextCaptures.push({ outcome: 'failed' });
@@ -204,7 +204,7 @@ describe('the photo in an event detail', () => {
     expect(await findThumbnailUri(app)).toBe(SAMPLE_JPEG_URI);
   });
 
-  test('is reported as not uploaded while another phone holds it', async () => {
+  test('is reported as not uploaded while only another phone stores it', async () => {
     const siteId = fixture.site.id;
     const photoKey = formatPhotoKey({ photoId: randomUUID(), siteId, userId: 'guard-1' });
     await addEvents(fixture, [{ photoKey }]);

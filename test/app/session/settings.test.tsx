@@ -1,15 +1,14 @@
-import { MINUTE_MS } from '@domain';
-
-import { waitUntil } from '../../support';
-import { pressButton, pressByRole, typeText, waitForOutboxEmpty } from '../../support/phone';
+import { createSiteFixture, waitUntil } from '../../support';
+import {
+  createPhone,
+  pressButton,
+  pressByRole,
+  renderApp,
+  signInAs,
+  waitForOutboxEmpty,
+} from '../../support/phone';
 import { admitPassHolder } from '../../support/phone/visitActions';
-import { openHandover, openSettings, runInBackground, startShift } from '../../support/shift';
-
-async function getStoredKeys({ controls }) {
-  const stores = [controls.storage, controls.files, controls.keychain];
-  const entries = await Promise.all(stores.map((store) => store.getEntries()));
-  return entries.flatMap((entry) => Object.keys(entry));
-}
+import { openSettings, runInBackground, startShift } from '../../support/shift';
 
 /** Opens Pending items with one entry that the server has refused once. */
 async function openFailedEntry() {
@@ -22,77 +21,6 @@ async function openFailedEntry() {
   await app.findByText('The server did not accept it.');
   return shift;
 }
-
-describe('sign-out', () => {
-  test('leaves no stored state, photo, key or token, and clears pushToken', async () => {
-    const { app, fixture, guard, phone } = await startShift();
-    await phone.controls.files.setEntries({ 'photo.jpg': 'ciphertext' });
-    await waitUntil(async () => Boolean((await fixture.getRecord('users', guard.id)).pushToken));
-
-    await openHandover(app);
-    await pressButton(app, 'Sign out');
-    await app.findByText('Signed out');
-
-    expect(await getStoredKeys(phone)).toEqual([]);
-    expect(await fixture.getRecord('users', guard.id)).not.toHaveProperty('pushToken');
-  });
-
-  test('is blocked by an unsynced note, and queues that note only once', async () => {
-    const { app, fixture, phone } = await startShift();
-    await openHandover(app);
-    phone.goOffline();
-    await typeText(app, /^Note for the next guard/, 'Gate 2 is closed.');
-
-    await pressButton(app, 'Sign out');
-    await app.findByText("1 item hasn't synced");
-    await pressButton(app, 'Stay signed in');
-    phone.goOnline();
-    await pressButton(app, 'Sign out');
-    await app.findByText('Signed out');
-
-    expect(await fixture.getRecords('handoverNotes')).toMatchObject([
-      { note: 'Gate 2 is closed.' },
-    ]);
-  });
-
-  test('deletes unsynced items after a confirmation', async () => {
-    const { app, issuedPass, phone } = await startShift();
-    phone.goOffline();
-    await admitPassHolder(app, issuedPass.qrText);
-    await openHandover(app);
-
-    await pressButton(app, 'Sign out');
-    await pressButton(app, 'Delete and sign out');
-    await app.findByText('Signed out');
-
-    expect(await getStoredKeys(phone)).toEqual([]);
-  });
-
-  test('from the lock screen asks again before it deletes unsynced items', async () => {
-    const { app, issuedPass, phone } = await startShift();
-    phone.goOffline();
-    await admitPassHolder(app, issuedPass.qrText);
-    phone.controls.biometrics.outcome = 'cancelled';
-    runInBackground(app, 6 * MINUTE_MS);
-
-    await pressButton(app, 'Change guard');
-    await pressButton(app, 'Sign out');
-
-    expect(await app.findByText("1 item hasn't synced")).toBeOnTheScreen();
-  });
-
-  test('keeps the session and the typed note when storage fails', async () => {
-    const { app, phone } = await startShift();
-    await openHandover(app);
-    await typeText(app, /^Note for the next guard/, 'Gate 2 is closed.');
-    phone.controls.storage.addFault({ kind: 'full', operation: 'write' });
-
-    await pressButton(app, 'Sign out');
-
-    expect(await app.findByText(/The note couldn't be saved/)).toBeOnTheScreen();
-    expect(app.getByDisplayValue('Gate 2 is closed.')).toBeOnTheScreen();
-  });
-});
 
 describe('pending items', () => {
   test('dismisses a failed item after a confirmation', async () => {
@@ -142,7 +70,17 @@ describe('settings', () => {
     await waitUntil(() => expect(app.getAllByText('Allowed')).toHaveLength(2));
   });
 
-  test('changes the language at once', async () => {
+  test('shows a notice when the push gateway has no transport', async () => {
+    const fixture = await createSiteFixture();
+    const app = await renderApp(await createPhone({ hasPushTransport: false }));
+    await signInAs(app, await fixture.addStaff());
+
+    await openSettings(app);
+
+    expect(await app.findByText('Alerts show only while the app is open')).toBeOnTheScreen();
+  });
+
+  test('changes the language without a restart', async () => {
     const { app } = await startShift();
     await openSettings(app);
 

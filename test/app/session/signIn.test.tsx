@@ -1,5 +1,7 @@
 import { fireEvent } from '@testing-library/react-native';
 
+import { MINUTE_MS } from '@domain';
+
 import { createSiteFixture } from '../../support';
 import { createPhone, findDashboard, renderApp, signInAs, typeText } from '../../support/phone';
 
@@ -45,4 +47,13 @@ test('refuses a sign-in without a connection', async () => {
   await signInAs(app, guard);
 
   expect(await app.findByText('No connection')).toBeOnTheScreen();
+});
+
+test("warns when the phone's clock is more than 2 min behind the server's", async () => {
+  const { app, guard, phone } = await openSignIn();
+  phone.controls.clock.advanceWallClock(-7 * MINUTE_MS);
+
+  await signInAs(app, guard);
+
+  expect(await app.findByText("This phone's clock is 7 min behind")).toBeOnTheScreen();
 });

@@ -147,7 +147,7 @@ describe('Exit', () => {
     expect(app.queryByRole('button', { name: 'Confirm exit' })).toBeNull();
   });
 
-  test('keeps the first of two exits and tells the second phone its time', async () => {
+  test('keeps the first of two exits, whose time the second phone shows', async () => {
     const secondGuard = await fixture.addStaff('guard', 'Marco Silva');
     const firstApp = await renderSyncedApp(guard);
     const secondApp = await renderSyncedApp(secondGuard);

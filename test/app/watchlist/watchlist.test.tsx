@@ -44,7 +44,7 @@ test('names each missing field', async () => {
   expect(app.getByText('Say why, so that guards know what to do.')).toBeOnTheScreen();
 });
 
-test('disables Add and says why while offline', async () => {
+test('disables Add with its reason while offline', async () => {
   await fillNameEntry();
 
   app.phone.goOffline();

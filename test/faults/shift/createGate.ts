@@ -19,7 +19,7 @@ export type Gate = Awaited<ReturnType<typeof createGate>>;
 // Allows for a long backlog with retry delays, while the emulator starts its function processes.
 const SYNC_TIMEOUT_MS = 150_000;
 
-/** A phone without screens, shared by two guards who take turns. */
+/** A phone without screens, on which two guards alternate. */
 export async function createGate(fixture: SiteFixture) {
   const phone = await createPhone();
   const guards = await Promise.all([fixture.addStaff(), fixture.addStaff()]);

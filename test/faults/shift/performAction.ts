@@ -13,7 +13,7 @@ import type { Gate } from './createGate';
 import { SAMPLE_JPEG_BASE64 } from '../../../dev/fakes/sampleJpeg';
 import { waitUntil } from '../../support';
 
-/** What the guard was told. `unknown`: the process died first, so the record may or may not exist. */
+/** The outcome that the guard saw. `unknown`: the process ended first, so the record may exist. */
 export interface ActionRecord {
   gate: Gate;
   guardId: string;
@@ -83,7 +83,7 @@ async function runAction(record: ActionRecord, action, passes: IssuedPass[]) {
     Object.assign(record, { id: visit.id, kind: 'exit' });
     return (await recordExit(runtime, visit)).outcome === 'exited' ? 'confirmed' : 'refused';
   }
-  // With nobody inside, an exit step admits somebody instead.
+  // Without an open visit, an exit step becomes an admission.
   const scanAction =
     action.kind === 'exit' ? { kind: 'admit', passIndex: action.visitIndex } : action;
   return scanPass(record, scanAction, passes[scanAction.passIndex % passes.length]);

@@ -51,7 +51,7 @@ export async function runStep(gate: Gate, { action, fault }, passes: IssuedPass[
   if (writeFaultKind === 'full') {
     await completion;
   } else {
-    // The dead process never finishes the action.
+    // The killed process never finishes the action.
     completion.catch(() => undefined);
     await waitUntil(
       () => isSettled || storage.operations.some(({ keys }) => keys.includes('state:outbox')),

@@ -13,40 +13,44 @@ const requestTarget = fc.constantFrom(
   'validatePass',
 );
 
-function createWeighted<const Value>(
+function createWeightedArbitrary<const Value>(
   weight: number,
   fields: { [Key in keyof Value]: fc.Arbitrary<Value[Key]> },
 ) {
   return { arbitrary: fc.record(fields), weight };
 }
 
-const index = fc.nat({ max: 99 });
+const indexArbitrary = fc.nat({ max: 99 });
 
 const action = fc.oneof(
-  createWeighted(8, { hasPhoto: fc.boolean(), kind: fc.constant('admit'), passIndex: index }),
-  createWeighted(2, { kind: fc.constant('deny'), passIndex: index }),
-  createWeighted(5, { kind: fc.constant('exit'), visitIndex: index }),
-  createWeighted(2, { hasPhoto: fc.boolean(), kind: fc.constant('incident') }),
-  createWeighted(1, { kind: fc.constant('panic') }),
+  createWeightedArbitrary(8, {
+    hasPhoto: fc.boolean(),
+    kind: fc.constant('admit'),
+    passIndex: indexArbitrary,
+  }),
+  createWeightedArbitrary(2, { kind: fc.constant('deny'), passIndex: indexArbitrary }),
+  createWeightedArbitrary(5, { kind: fc.constant('exit'), visitIndex: indexArbitrary }),
+  createWeightedArbitrary(2, { hasPhoto: fc.boolean(), kind: fc.constant('incident') }),
+  createWeightedArbitrary(1, { kind: fc.constant('panic') }),
 );
 
 const fault = fc.oneof(
-  createWeighted(24, { kind: fc.constant('none') }),
-  createWeighted(8, { kind: fc.constant('online') }),
-  createWeighted(6, { kind: fc.constant('offline') }),
-  createWeighted(1, { kind: fc.constant('stalled') }),
-  createWeighted(4, { kind: fc.constant('lost_response'), target: requestTarget }),
-  createWeighted(3, { kind: fc.constant('server_error'), target: requestTarget }),
-  createWeighted(2, { kind: fc.constant('restart') }),
-  createWeighted(2, { kind: fc.constant('death_before_write') }),
-  createWeighted(2, { kind: fc.constant('death_after_write') }),
-  createWeighted(2, { kind: fc.constant('storage_full') }),
-  createWeighted(2, {
+  createWeightedArbitrary(24, { kind: fc.constant('none') }),
+  createWeightedArbitrary(8, { kind: fc.constant('online') }),
+  createWeightedArbitrary(6, { kind: fc.constant('offline') }),
+  createWeightedArbitrary(1, { kind: fc.constant('stalled') }),
+  createWeightedArbitrary(4, { kind: fc.constant('lost_response'), target: requestTarget }),
+  createWeightedArbitrary(3, { kind: fc.constant('server_error'), target: requestTarget }),
+  createWeightedArbitrary(2, { kind: fc.constant('restart') }),
+  createWeightedArbitrary(2, { kind: fc.constant('death_before_write') }),
+  createWeightedArbitrary(2, { kind: fc.constant('death_after_write') }),
+  createWeightedArbitrary(2, { kind: fc.constant('storage_full') }),
+  createWeightedArbitrary(2, {
     durationMs: fc.integer({ max: 14 * HOUR_MS, min: -14 * HOUR_MS }),
     kind: fc.constant('clock_jump'),
   }),
-  createWeighted(1, { kind: fc.constant('expiry') }),
-  createWeighted(1, { kind: fc.constant('guard_change') }),
+  createWeightedArbitrary(1, { kind: fc.constant('expiry') }),
+  createWeightedArbitrary(1, { kind: fc.constant('guard_change') }),
 );
 
 /** One step applies `fault` to a phone, then performs `action` on it. */

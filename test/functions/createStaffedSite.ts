@@ -7,7 +7,7 @@ import { formatPhotoKey } from '@domain';
 import { createSiteFixture, waitUntil } from '../support';
 
 /** A site with a guard and a supervisor, and shorthands for that guard's requests. */
-export async function createGateFixture(options: Parameters<typeof createSiteFixture>[0] = {}) {
+export async function createStaffedSite(options: Parameters<typeof createSiteFixture>[0] = {}) {
   const fixture = await createSiteFixture(options);
   const [guard, supervisor] = await Promise.all([
     fixture.addStaff('guard'),
