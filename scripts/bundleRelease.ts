@@ -13,7 +13,11 @@ function getHermesCompilerPath(): string {
     win32: 'win64-bin/hermesc.exe',
   };
   const binary = binaries[process.platform] ?? 'linux64-bin/hermesc';
-  return path.join(path.dirname(require.resolve('hermes-compiler')), 'hermesc', binary);
+  // A dependency of react-native, which fixes the compiler's version.
+  const entryFile = require.resolve('hermes-compiler', {
+    paths: [path.dirname(require.resolve('react-native/package.json'))],
+  });
+  return path.join(path.dirname(entryFile), 'hermesc', binary);
 }
 
 function formatFileSize(file: string): string {
