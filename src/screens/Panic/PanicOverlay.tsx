@@ -35,7 +35,7 @@ export function PanicOverlay(): ReactElement {
         <PanicCountdown
           hasLocation={alert?.lat !== undefined}
           onCancel={cancelAlert}
-          onSendNow={panic.sendNow}
+          onSendNow={panic.sendAlertNow}
           seconds={countdownSeconds}
         />
       )}

@@ -22,7 +22,7 @@ export interface PanicController {
   /** Starts the countdown of a new alert, or shows the alert that is still in progress. */
   raiseAlert(): void;
   /** Ends the countdown early. */
-  sendNow(): void;
+  sendAlertNow(): void;
   stopController(): void;
 }
 
@@ -83,7 +83,7 @@ export function startPanicController(services: Services): PanicController {
       }
       device.haptics.playVibration('impact');
     },
-    sendNow: () => countdown?.finishCountdown(),
+    sendAlertNow: () => countdown?.finishCountdown(),
     stopController() {
       countdown?.stopCountdown();
       subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -22,7 +22,7 @@ const waitForStatus = ({ store }, status) =>
 
 function sendAlert({ panic, store }) {
   panic.raiseAlert();
-  panic.sendNow();
+  panic.sendAlertNow();
   return selectOwnAlert(store.getState()).id;
 }
 

@@ -49,6 +49,6 @@ test('vibrates again for a new alert after silencing', () => {
   expect(playVibration).toHaveBeenCalledTimes(2);
 });
 
-test("does not playVibration while the user's own Panic screen is open", () => {
+test("does not vibrate while the user's own Panic screen is open", () => {
   expect(renderAlarm({ isScreenOpen: true }).playVibration).not.toHaveBeenCalled();
 });
