@@ -95,9 +95,11 @@ export type TextVariant = keyof typeof typography;
 
 /** The limits of text scaling where larger text would take the space of the content. */
 export const maxFontScales = {
+  /** A label that shares one row with others, such as a tile's. */
+  compact: 1.3,
   /** Two lines of a header's title then fit `sizes.header`. */
   header: 1.2,
-  /** Banners and floating messages. */
+  /** Text over other content: banners, floating messages and the camera's caption. */
   overlay: 1.2,
 } as const;
 

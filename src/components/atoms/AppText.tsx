@@ -16,6 +16,15 @@ export interface AppTextProps extends TextProps {
   weight?: FontWeight;
 }
 
+/** Large type grows less than body text, as it does in the system's own text styles. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  banner: 1.3,
+  counter: 1.2,
+  display: 1.2,
+  header: 1.35,
+  title: 1.3,
+};
+
 export function AppText({
   isCentered,
   style,
@@ -27,6 +36,7 @@ export function AppText({
   const { colors } = useTheme();
   return (
     <Text
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         styles.text,

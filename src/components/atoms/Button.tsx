@@ -24,6 +24,7 @@ export interface ButtonProps {
   isBusy?: boolean;
   isDisabled?: boolean;
   label: string;
+  maxFontScale?: number;
   /** While a returned promise is pending, the button is busy and ignores presses. */
   onPress: PressHandler;
   size?: 'compact' | 'large' | 'medium';
@@ -53,6 +54,7 @@ export function Button({
   isBusy = false,
   isDisabled = false,
   label,
+  maxFontScale,
   onPress,
   size = 'large',
   style,
@@ -80,6 +82,7 @@ export function Button({
         {!isWorking && icon && <Icon icon={icon} size={iconSize} tone={content} />}
         <AppText
           isCentered
+          maxFontSizeMultiplier={maxFontScale}
           style={styles.label}
           tone={content}
           variant={textVariant}

@@ -41,7 +41,8 @@ const styles = StyleSheet.create({
   label: { flexShrink: 1 },
   pill: {
     alignItems: 'center',
-    borderRadius: radii.full,
+    // Round on one line, without cutting into the corners of a wrapped label.
+    borderRadius: radii.card,
     flexDirection: 'row',
     gap: 6,
     maxWidth: '100%',

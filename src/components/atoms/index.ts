@@ -13,6 +13,7 @@ export * from './Logo';
 export * from './Pill';
 export * from './PlateTag';
 export * from './PressableArea';
+export * from './RecordTitle';
 export * from './SectionTitle';
 export * from './Skeleton';
 export * from './SwitchIndicator';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName, TextVariant } from '@/assets/theme';
 
@@ -18,12 +18,16 @@ export interface ListRowProps
   hasChevron?: boolean;
   isDisabled?: boolean;
   leading?: ReactNode;
+  /** A status, value or button, shown under `trailing`, or with large text under the subtitle. */
+  marks?: ReactNode;
   onPress?: () => void;
   subtitle?: ReactNode;
   title: string;
   titleTone?: ColorName;
   trailing?: ReactNode;
 }
+
+const MAX_INLINE_MARKS_FONT_SCALE = 1.15;
 
 function renderSecondary(content: ReactNode, variant: TextVariant): ReactNode {
   if (typeof content !== 'string') {
@@ -42,6 +46,7 @@ export function ListRow({
   isFirst,
   isLast,
   leading,
+  marks,
   onPress,
   subtitle,
   title,
@@ -49,6 +54,9 @@ export function ListRow({
   trailing,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useWindowDimensions().fontScale > MAX_INLINE_MARKS_FONT_SCALE;
+  const markContent = renderSecondary(marks, 'caption');
+  const trailingMarks = !isLargeText && markContent;
   const content = (
     <>
       {leading}
@@ -57,9 +65,13 @@ export function ListRow({
           {title}
         </AppText>
         {renderSecondary(subtitle, 'subtitle')}
+        {isLargeText && Boolean(marks) && <View style={styles.marks}>{markContent}</View>}
       </View>
-      {Boolean(trailing) && (
-        <View style={styles.trailing}>{renderSecondary(trailing, 'caption')}</View>
+      {Boolean(trailing || trailingMarks) && (
+        <View style={styles.trailing}>
+          {renderSecondary(trailing, 'caption')}
+          {trailingMarks}
+        </View>
       )}
       {hasChevron && <Icon icon={ChevronRight} tone="secondary" />}
     </>
@@ -86,6 +98,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
+  marks: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, paddingTop: spacing.xs },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -38,7 +38,13 @@ export function MetaLine({ parts }: { parts: ReactNode[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  line: { columnGap: SEPARATOR_WIDTH, flexDirection: 'row', flexWrap: 'wrap', overflow: 'hidden' },
+  line: {
+    columnGap: SEPARATOR_WIDTH,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+    rowGap: 2,
+  },
   part: { alignItems: 'center', flexDirection: 'row', flexShrink: 1 },
   // The dot lies in the gap before its part, so it is clipped where the part starts a line.
   separator: { marginLeft: -SEPARATOR_WIDTH, width: SEPARATOR_WIDTH },

@@ -62,7 +62,7 @@ export function ResultBanner({ detail, icon, status, title }: ResultBannerProps)
         />
       )}
       <View style={styles.text}>
-        <AppText maxFontSizeMultiplier={1.3} tone={content} variant="banner">
+        <AppText tone={content} variant="banner">
           {title}
         </AppText>
         {detail ? (

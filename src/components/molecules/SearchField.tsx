@@ -5,7 +5,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { radii, sizes } from '@/assets/theme';
+import { maxFontScales, radii, sizes } from '@/assets/theme';
 
 import { IconButton } from '../atoms';
 import { InputBox } from './InputBox';
@@ -38,6 +38,7 @@ export function SearchField(props: SearchFieldProps): ReactElement {
       autoCorrect={false}
       boxStyle={styles.box}
       icon={Search}
+      maxFontSizeMultiplier={maxFontScales.compact}
       returnKeyType="search"
       role="searchbox"
       trailing={clearButton}

@@ -33,15 +33,23 @@ export function SettingsRow({
   const { colors } = useTheme();
   const { handlePress, isRunning } = useExclusivePress(onPress);
   const isWorking = isBusy || isRunning;
+  const isTextValue = typeof trailing === 'string';
 
   return (
     <ListRow
       {...rowProps}
       aria-busy={isWorking}
       leading={<Icon icon={icon} tone={tone} />}
+      marks={isTextValue && trailing}
       onPress={onPress && handlePress}
       titleTone={tone === 'danger' ? 'danger' : 'text'}
-      trailing={isWorking ? <ActivityIndicator aria-hidden color={colors.accent} /> : trailing}
+      trailing={
+        isWorking ? (
+          <ActivityIndicator aria-hidden color={colors.accent} />
+        ) : (
+          !isTextValue && trailing
+        )
+      }
     />
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/assets/theme';
 
 import { spacing } from '@/assets/theme';
+import { useIsShortScreen } from '@/utils';
 
 import type { IconComponent } from '../atoms';
 import type { ActionProps } from './Notice';
@@ -27,9 +28,10 @@ export function StateView({
   title,
   tone = 'accent',
 }: StateViewProps): ReactElement {
+  const isShort = useIsShortScreen();
   return (
-    <FadeIn style={styles.state}>
-      <IconDisc icon={icon} size={96} tone={tone} />
+    <FadeIn style={[styles.state, isShort && styles.shortState]}>
+      <IconDisc icon={icon} size={isShort ? 64 : 96} tone={tone} />
       <View style={styles.text}>
         <AppText isCentered role="heading" variant="header">
           {title}
@@ -47,6 +49,7 @@ export function StateView({
 
 const styles = StyleSheet.create({
   action: { minWidth: 160 },
+  shortState: { gap: spacing.md, padding: spacing.sm },
   state: {
     alignItems: 'center',
     flexGrow: 1,

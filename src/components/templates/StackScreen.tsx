@@ -44,6 +44,7 @@ export function StackScreen({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const panicSlots = useContext(PanicSlotContext);
+  const hasHeader = Boolean(title || onBack);
 
   return (
     // The keyboard covers the bottom inset, so the offset removes it from the padding.
@@ -53,7 +54,7 @@ export function StackScreen({
       style={styles.screen}
     >
       {Boolean(backdrop) && <View style={StyleSheet.absoluteFill}>{backdrop}</View>}
-      <View style={[styles.header, { marginTop: insets.top }]}>
+      <View style={[styles.header, !hasHeader && styles.emptyHeader, { marginTop: insets.top }]}>
         {onBack && (
           <IconButton
             icon={ArrowLeft}
@@ -87,6 +88,7 @@ export function StackScreen({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   back: { marginLeft: -spacing.md, marginRight: -spacing.sm },
+  emptyHeader: { minHeight: 0 },
   header: {
     alignItems: 'center',
     flexDirection: 'row',

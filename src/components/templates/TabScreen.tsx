@@ -50,7 +50,12 @@ export function TabScreen({
             <AppText maxFontSizeMultiplier={maxFontScales.header} role="heading" variant="title">
               {title}
               {count !== undefined && (
-                <AppText tone="secondary" variant="title" weight="semibold">
+                <AppText
+                  maxFontSizeMultiplier={maxFontScales.header}
+                  tone="secondary"
+                  variant="title"
+                  weight="semibold"
+                >
                   {' '}
                   {formatNumber(count, i18n.language)}
                 </AppText>

@@ -45,6 +45,7 @@ export function ExpectedScreen({ navigation }: StackRouteProps<'Expected'>): Rea
         hint={t(`${state}Hint`)}
         icon={EMPTY_STATE_ICONS[state]}
         title={t(`${state}Title`)}
+        tone={state === 'notDownloaded' ? 'warning' : 'accent'}
       />
     );
   }
@@ -82,4 +83,4 @@ export function ExpectedScreen({ navigation }: StackRouteProps<'Expected'>): Rea
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: spacing.lg } });
+const styles = StyleSheet.create({ list: { flexGrow: 1, paddingBottom: spacing.lg } });

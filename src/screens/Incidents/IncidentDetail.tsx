@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { AppNavigation } from '@/navigation/routes';
 import type { Incident } from '@domain';
 
-import { AppText, Card, DetailRow, FormTextField, StackScreen } from '@/components';
+import { Card, DetailRow, FormTextField, RecordTitle, StackScreen } from '@/components';
 import {
   IncidentPills,
   IncidentSummary,
@@ -46,9 +46,7 @@ export function IncidentDetail({ incident }: { incident: Incident }): ReactEleme
       onBack={navigation.goBack}
       title={t('detail.title')}
     >
-      <AppText role="heading" variant="title">
-        {incident.title}
-      </AppText>
+      <RecordTitle text={incident.title} />
       <IncidentPills hasCategory incident={incident} />
       {uploadState && (
         <UploadNotice

@@ -15,6 +15,7 @@ import {
   selectSessionUser,
   selectUnsyncedActionCount,
 } from '@/store';
+import { useIsShortScreen } from '@/utils';
 
 import { ChangeGuardButton } from './ChangeGuardButton';
 import { UnlockCard } from './UnlockCard';
@@ -26,6 +27,7 @@ export function LockScreen(): ReactElement | null {
   const accessProblem = useStoreSelector((state) => state.session.accessProblem);
   const isOffline = useStoreSelector(selectIsOffline);
   const unsyncedCount = useStoreSelector(selectUnsyncedActionCount);
+  const isShort = useIsShortScreen();
   const signInReason = isExpired ? 'expired' : accessProblem;
 
   if (!user) {
@@ -35,7 +37,7 @@ export function LockScreen(): ReactElement | null {
   return (
     <StackScreen contentStyle={styles.content} title={t('common:appName')}>
       <View style={styles.identity}>
-        <Avatar name={user.displayName} size={72} />
+        {!isShort && <Avatar name={user.displayName} size={72} />}
         <AppText isCentered numberOfLines={3} variant="title">
           {user.displayName}
         </AppText>

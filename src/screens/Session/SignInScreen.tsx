@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { maxFontScales, sizes, spacing } from '@/assets/theme';
+import { sizes, spacing } from '@/assets/theme';
 import { AppText, Button, Card, Logo, StackScreen } from '@/components';
 import { EmailField, PasswordField } from '@/components/organisms/session';
 import { useSignInForm } from '@/hooks/session';
@@ -24,13 +24,16 @@ export function SignInScreen(): ReactElement {
       <View style={styles.brand}>
         <View style={[styles.name, isShort && styles.shortName]}>
           <Logo size={isShort ? sizes.touchTarget : undefined} />
-          <AppText maxFontSizeMultiplier={maxFontScales.header} role="heading" variant="counter">
+          <AppText role="heading" variant="counter">
             {t('common:appName')}
           </AppText>
         </View>
-        <AppText isCentered tone="secondary">
-          {t('signIn.subtitle')}
-        </AppText>
+        {/* On a short screen the failure takes this space, which keeps the button in view. */}
+        {!(isShort && failure) && (
+          <AppText isCentered tone="secondary">
+            {t('signIn.subtitle')}
+          </AppText>
+        )}
       </View>
       <Card style={!isShort && styles.regularCard}>
         <EmailField control={control} onSubmit={focusPassword} />
@@ -46,10 +49,10 @@ export function SignInScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  brand: { alignItems: 'center', gap: spacing.xs },
+  brand: { alignItems: 'center', gap: spacing.sm },
   content: { gap: spacing.lg, justifyContent: 'center' },
   name: { alignItems: 'center', gap: spacing.md },
   regularCard: { gap: spacing.lg, padding: spacing.xxl },
-  regularContent: { gap: spacing.xxl, paddingBottom: sizes.header, paddingHorizontal: spacing.xxl },
+  regularContent: { gap: spacing.xxl, paddingHorizontal: spacing.xxl },
   shortName: { flexDirection: 'row' },
 });

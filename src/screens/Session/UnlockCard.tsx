@@ -24,7 +24,7 @@ export function UnlockCard({ submitLabel }: { submitLabel: string }): ReactEleme
           onPress={biometrics.showPrompt}
         />
       )}
-      {biometrics.canUnlock && biometrics.hasFailed && (
+      {biometrics.canUnlock && biometrics.hasFailed && !failure && (
         <Notice message={t('lock.biometricFailed')} tone="danger" />
       )}
       <PasswordField control={control} onSubmit={submit} />

@@ -9,7 +9,7 @@ import type { Incident } from '@domain';
 import type { RowPosition } from '../../molecules';
 
 import { IconDisc } from '../../atoms';
-import { ListRow } from '../../molecules';
+import { ListRow, MetaLine } from '../../molecules';
 
 interface AlertIncidentRowProps extends RowPosition {
   incident: Incident;
@@ -32,7 +32,7 @@ export const AlertIncidentRow = memo(function AlertIncidentRow({
       hasChevron
       leading={<IconDisc icon={ShieldAlert} tone="danger" />}
       onPress={() => onPress(id)}
-      subtitle={details.join(' · ')}
+      subtitle={<MetaLine parts={details} />}
       title={title}
     />
   );

@@ -9,7 +9,7 @@ import type { SupervisorAlert } from '@domain';
 
 import { spacing } from '@/assets/theme';
 
-import { AppText, Card, Divider, Pill, PlateTag } from '../../atoms';
+import { AppText, Card, Divider, Pill, PlateTag, RecordTitle } from '../../atoms';
 import { DetailRow, IconLine, Notice } from '../../molecules';
 import { PROBLEM_ICONS } from './problemIcons';
 
@@ -39,7 +39,7 @@ export function SupervisorAlertDetails({
       <Card>
         <View style={styles.header}>
           <View style={styles.identity}>
-            <AppText variant="title">{alert.visitorName}</AppText>
+            <RecordTitle text={alert.visitorName} />
             <AppText tone="secondary">
               {t('common:visitor.unit', { label: alert.unitLabel })}
             </AppText>

@@ -6,7 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/assets/theme';
+import { maxFontScales, spacing } from '@/assets/theme';
 
 import { AppText, Card, Icon, IconDisc } from '../../atoms';
 
@@ -41,7 +41,7 @@ export function ActionTiles({ isCompact, onPress }: ActionTilesProps): ReactElem
             {/* The limit keeps the longest word within a third of a narrow screen. */}
             <AppText
               isCentered
-              maxFontSizeMultiplier={1.35}
+              maxFontSizeMultiplier={maxFontScales.compact}
               variant={isCompact ? 'caption' : 'subtitle'}
               weight="semibold"
             >

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Tone } from '@/assets/theme';
 
-import { spacing, typography } from '@/assets/theme';
+import { maxFontScales, spacing, typography } from '@/assets/theme';
 import { formatNumber } from '@/utils';
 
 import type { IconComponent } from '../../atoms';
@@ -53,7 +53,7 @@ export function CounterCard({
         ) : (
           <AppText variant="counter">{countText ?? '–'}</AppText>
         )}
-        <AppText tone="secondary" variant="subtitle">
+        <AppText maxFontSizeMultiplier={maxFontScales.compact} tone="secondary" variant="subtitle">
           {label}
         </AppText>
       </View>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Pass } from '@domain';
 
 import { spacing } from '@/assets/theme';
-import { AppText, Card, DetailRow, Divider, Pill } from '@/components';
+import { AppText, Card, DetailRow, Divider, Pill, RecordTitle } from '@/components';
 
 interface PassCardProps {
   pass: Pass;
@@ -22,7 +22,7 @@ export function PassCard({ pass, validity }: PassCardProps): ReactElement {
     <Card>
       <View style={styles.row}>
         <View style={styles.visitor}>
-          <AppText variant="title">{pass.visitorName}</AppText>
+          <RecordTitle text={pass.visitorName} />
           <AppText tone="secondary">
             {t('pass.visiting')}{' '}
             <AppText weight="bold">{t('common:visitor.unit', { label: pass.unitLabel })}</AppText>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 
 import { View } from 'react-native';
 
-import { radii, spacing } from '@/assets/theme';
+import { maxFontScales, radii, spacing } from '@/assets/theme';
 import { AppText } from '@/components';
 import { createThemedStyles } from '@/utils';
 
@@ -34,11 +34,11 @@ export function Viewfinder({ detail, instruction }: ViewfinderProps): ReactEleme
         ))}
       </View>
       <View style={styles.caption}>
-        <AppText isCentered variant="button">
+        <AppText isCentered maxFontSizeMultiplier={maxFontScales.overlay} variant="button">
           {instruction}
         </AppText>
         {detail ? (
-          <AppText isCentered variant="subtitle">
+          <AppText isCentered maxFontSizeMultiplier={maxFontScales.overlay} variant="subtitle">
             {detail}
           </AppText>
         ) : null}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import type { SendStateProps } from '@/components';
 import type { AccessEvent } from '@domain';
 
-import { AppText, IconDisc, ListRow, MetaLine, PlateTag, SendStatePill } from '@/components';
+import { IconDisc, ListRow, MetaLine, PlateTag, SendStatePill } from '@/components';
 
 import { MOVEMENT_STYLES } from './movementStyles';
 
@@ -47,17 +47,11 @@ export const AccessEventRow = memo(function AccessEventRow({
       isFirst={isFirst}
       isLast={isLast}
       leading={<IconDisc {...MOVEMENT_STYLES[movement]} size={isCompact ? 36 : 40} />}
+      marks={sendState && <SendStatePill sendState={sendState} />}
       onPress={() => onPress(event)}
       subtitle={<MetaLine parts={parts} />}
       title={title}
-      trailing={
-        <>
-          <AppText tone="secondary" variant="caption">
-            {timeText}
-          </AppText>
-          {sendState && <SendStatePill sendState={sendState} />}
-        </>
-      }
+      trailing={timeText}
     />
   );
 });

@@ -7,12 +7,9 @@ import { StyleSheet, View } from 'react-native';
 import type { AccessEvent } from '@domain';
 
 import { spacing } from '@/assets/theme';
-import { AppText, Card, IconDisc, Pill } from '@/components';
+import { AppText, Card, IconDisc, Pill, RecordTitle } from '@/components';
 
 import { MOVEMENT_STYLES } from './movementStyles';
-
-// A longer name would fill the screen at the title size.
-const MAX_TITLE_LENGTH = 40;
 
 export function EventSummary({ event }: { event: AccessEvent }): ReactElement {
   const { t } = useTranslation(['history', 'common']);
@@ -22,12 +19,7 @@ export function EventSummary({ event }: { event: AccessEvent }): ReactElement {
     <Card style={styles.card}>
       <IconDisc {...MOVEMENT_STYLES[movement]} size={56} />
       <View style={styles.content}>
-        <AppText
-          role="heading"
-          variant={visitorName.length > MAX_TITLE_LENGTH ? 'button' : 'title'}
-        >
-          {visitorName || t('common:visitor.unknown')}
-        </AppText>
+        <RecordTitle text={visitorName || t('common:visitor.unknown')} />
         {unitLabel ? (
           <AppText tone="secondary">{t('common:visitor.unit', { label: unitLabel })}</AppText>
         ) : null}

@@ -29,6 +29,8 @@ export function GpsStatusRow(props: GpsStatusRowProps): ReactElement {
   const { coordinates, state } = props;
   const { t } = useTranslation('incidents');
   const action = <GpsAction {...props} />;
+  const needsPermission = state === 'denied' || state === 'requestable';
+  const actionProps = needsPermission ? { marks: action } : { trailing: action };
 
   if (coordinates) {
     return (
@@ -36,7 +38,7 @@ export function GpsStatusRow(props: GpsStatusRowProps): ReactElement {
         leading={<IconDisc icon={LocateFixed} tone="success" />}
         subtitle={formatCoordinates(coordinates)}
         title={t(state === 'no_fix' ? 'location.refreshFailed' : 'location.located.title')}
-        trailing={action}
+        {...actionProps}
       />
     );
   }
@@ -50,7 +52,7 @@ export function GpsStatusRow(props: GpsStatusRowProps): ReactElement {
       }
       subtitle={t(`location.${textKey}.hint`)}
       title={t(`location.${textKey}.title`)}
-      trailing={action}
+      {...actionProps}
     />
   );
 }

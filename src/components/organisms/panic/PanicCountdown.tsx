@@ -39,7 +39,7 @@ export function PanicCountdown({
   return (
     <StackScreen contentStyle={styles.content} footer={buttons} hasPanicControl={false}>
       <PanicIndicator fill="panic" isRippling size={INDICATOR_SIZE}>
-        <AppText maxFontSizeMultiplier={1.2} tone="onFill" variant="display">
+        <AppText tone="onFill" variant="display">
           {seconds}
         </AppText>
       </PanicIndicator>

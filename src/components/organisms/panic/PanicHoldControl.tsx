@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { radii, sizes, spacing } from '@/assets/theme';
+import { maxFontScales, radii, sizes, spacing } from '@/assets/theme';
 import { createThemedStyles } from '@/utils';
 
 import { AppText, Icon } from '../../atoms';
@@ -21,9 +21,9 @@ interface PanicHoldControlProps {
 }
 
 const VARIANT_CONTENT = {
-  dashboard: { iconSize: 24, maxFontScale: undefined, textVariant: 'header' },
+  dashboard: { iconSize: 24, maxFontScale: maxFontScales.compact, textVariant: 'header' },
   floating: { iconSize: 22, maxFontScale: 1.1, textVariant: 'caption' },
-  header: { iconSize: 16, maxFontScale: 1.3, textVariant: 'caption' },
+  header: { iconSize: 16, maxFontScale: maxFontScales.header, textVariant: 'caption' },
 } as const;
 
 /** How far the finger may slide off the control before the hold ends. */
@@ -62,7 +62,13 @@ export function PanicHoldControl({ onHold, onTap, variant }: PanicHoldControlPro
           {t('title')}
         </AppText>
         {variant === 'dashboard' && (
-          <AppText style={styles.hint} tone="onFill" variant="subtitle" weight="medium">
+          <AppText
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.hint}
+            tone="onFill"
+            variant="subtitle"
+            weight="medium"
+          >
             {t('control.holdHint')}
           </AppText>
         )}

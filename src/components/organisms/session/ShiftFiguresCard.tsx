@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ShiftFigures } from '@domain';
 
-import { spacing } from '@/assets/theme';
+import { maxFontScales, spacing } from '@/assets/theme';
 import { formatNumber } from '@/utils';
 
 import { AppText, Card, IconDisc } from '../../atoms';
@@ -38,7 +38,11 @@ export function ShiftFiguresCard({ figures }: { figures: ShiftFigures }): ReactE
             <IconDisc icon={icon} size={40} tone={figures[name] > 0 ? tone : 'secondary'} />
             <View style={styles.text}>
               <AppText variant="title">{value}</AppText>
-              <AppText maxFontSizeMultiplier={1.3} tone="secondary" variant="caption">
+              <AppText
+                maxFontSizeMultiplier={maxFontScales.compact}
+                tone="secondary"
+                variant="caption"
+              >
                 {label}
               </AppText>
             </View>

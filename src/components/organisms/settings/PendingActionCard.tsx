@@ -17,7 +17,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/assets/theme';
 
 import { AppText, Button, Card, IconDisc, Pill } from '../../atoms';
-import { ButtonRow } from '../../molecules';
+import { ButtonRow, MetaLine } from '../../molecules';
 
 const KIND_DISCS = {
   denial: { icon: Ban, tone: 'danger' },
@@ -78,9 +78,7 @@ export const PendingActionCard = memo(function PendingActionCard({
               tone={hasFailed ? 'danger' : 'warning'}
             />
           </View>
-          <AppText tone="secondary" variant="subtitle">
-            {details.filter(Boolean).join(' · ')}
-          </AppText>
+          <MetaLine parts={details} />
           {lastError && (
             <AppText tone={hasFailed ? 'danger' : 'secondary'} variant="subtitle">
               {t(`pending.errors.${lastError}`)}

@@ -9,7 +9,7 @@ import { spacing } from '@/assets/theme';
 
 import type { VisitMarksProps } from './VisitMarks';
 
-import { AppText, Avatar, Card, Divider, PlateTag } from '../../atoms';
+import { AppText, Avatar, Card, Divider, PlateTag, RecordTitle } from '../../atoms';
 import { DetailRow } from '../../molecules';
 import { VisitMarks } from './VisitMarks';
 
@@ -36,9 +36,7 @@ export function VisitCard({
       <View style={styles.identity}>
         {photo ?? <Avatar name={visit.visitorName} size={56} />}
         <View style={styles.name}>
-          <AppText role="heading" variant="title">
-            {visit.visitorName}
-          </AppText>
+          <RecordTitle text={visit.visitorName} />
           <AppText tone="secondary">{t('common:visitor.unit', { label: visit.unitLabel })}</AppText>
         </View>
       </View>
@@ -78,7 +76,7 @@ export function VisitCard({
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  identity: { alignItems: 'flex-start', flexDirection: 'row', gap: spacing.md },
   marks: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { alignSelf: 'center', flex: 1 },
 });

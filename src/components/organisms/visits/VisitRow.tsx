@@ -8,7 +8,7 @@ import type { Visit } from '@domain';
 import type { RowPosition } from '../../molecules';
 import type { VisitMarksProps } from './VisitMarks';
 
-import { AppText, Avatar, PlateTag } from '../../atoms';
+import { Avatar, PlateTag } from '../../atoms';
 import { ListRow, MetaLine } from '../../molecules';
 import { VisitMarks } from './VisitMarks';
 
@@ -43,6 +43,9 @@ export const VisitRow = memo(function VisitRow({
       {...position}
       aria-label={labelParts.filter(Boolean).join(', ')}
       leading={<Avatar name={visitorName} />}
+      marks={
+        (isOverstay || sendState) && <VisitMarks isOverstay={isOverstay} sendState={sendState} />
+      }
       onPress={() => onPress(visit.id)}
       subtitle={
         <MetaLine
@@ -54,14 +57,7 @@ export const VisitRow = memo(function VisitRow({
         />
       }
       title={visitorName}
-      trailing={
-        <>
-          <AppText tone="secondary" variant="caption">
-            {durationText}
-          </AppText>
-          <VisitMarks isOverstay={isOverstay} sendState={sendState} />
-        </>
-      }
+      trailing={durationText}
     />
   );
 });

@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { RowPosition } from '@/components';
 import type { Pass, PassRejectionReason } from '@domain';
 
+import { spacing } from '@/assets/theme';
 import { Avatar, ListRow, MetaLine, Pill } from '@/components';
 
 import { getPassProblemStyle } from './passProblemStyle';
@@ -38,13 +40,17 @@ export const ExpectedPassRow = memo(function ExpectedPassRow({
       subtitle={
         <>
           <MetaLine parts={[pass.unitLabel, typeText]} />
-          <MetaLine parts={[pass.type !== 'permanent' && validityText]} />
+          {pass.type !== 'permanent' && <MetaLine parts={[validityText]} />}
+          {rejectionReason && (
+            <View style={styles.status}>
+              <Pill {...getPassProblemStyle(rejectionReason)} label={statusText} />
+            </View>
+          )}
         </>
       }
       title={pass.visitorName}
-      trailing={
-        rejectionReason && <Pill {...getPassProblemStyle(rejectionReason)} label={statusText} />
-      }
     />
   );
 });
+
+const styles = StyleSheet.create({ status: { alignItems: 'flex-start', paddingTop: spacing.xs } });

@@ -27,10 +27,10 @@ export function OpenWalkInRow({
     <ListRow
       aria-label={[visitorName, unitText, t(`states.${state}`)].join(', ')}
       hasChevron
+      marks={<Pill {...WALK_IN_STYLES[state]} label={t(`shortStates.${state}`)} />}
       onPress={onPress}
       subtitle={unitText}
       title={visitorName}
-      trailing={<Pill {...WALK_IN_STYLES[state]} label={t(`shortStates.${state}`)} />}
     />
   );
 }

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 import { AppText, Card, IconDisc, ResultBanner } from '@/components';
-import { useScreenReaderMessage } from '@/utils';
+import { useIsShortScreen, useScreenReaderMessage } from '@/utils';
 
 import type { WalkInStyleName } from './walkInStyles';
 
@@ -19,6 +19,7 @@ interface WalkInStatusProps {
 /** Only an answer of the host gets a coloured banner. */
 export function WalkInStatus({ detail, state }: WalkInStatusProps): ReactElement {
   const { t } = useTranslation('walkIn');
+  const isShort = useIsShortScreen();
   const title = t(`states.${state}`);
   const isAnswer = state === 'approved' || state === 'declined';
   useScreenReaderMessage(isAnswer ? undefined : title);
@@ -33,8 +34,8 @@ export function WalkInStatus({ detail, state }: WalkInStatusProps): ReactElement
     );
   }
   return (
-    <Card style={styles.card}>
-      <IconDisc {...WALK_IN_STYLES[state]} size={72} />
+    <Card style={[styles.card, !isShort && styles.regularCard]}>
+      <IconDisc {...WALK_IN_STYLES[state]} size={isShort ? 48 : 72} />
       <View style={styles.text}>
         <AppText isCentered role="heading" variant="title">
           {title}
@@ -48,6 +49,7 @@ export function WalkInStatus({ detail, state }: WalkInStatusProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: spacing.xxl },
+  card: { alignItems: 'center' },
+  regularCard: { paddingVertical: spacing.xxl },
   text: { alignSelf: 'stretch', gap: spacing.xs },
 });
