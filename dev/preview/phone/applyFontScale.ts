@@ -1,7 +1,11 @@
 import type { ForwardRefRenderFunction } from 'react';
 import type { TextProps, TextStyle } from 'react-native';
 
-import { Dimensions, Text } from 'react-native';
+import { Dimensions, Text, TextInput } from 'react-native';
+
+interface TextComponent {
+  render: ForwardRefRenderFunction<unknown, TextProps>;
+}
 
 function formatPercentage(scale: number): string {
   return `${scale * 100}%`;
@@ -21,9 +25,14 @@ export function applyFontScale(fontScale: number): void {
   setWindowFontScale();
   Dimensions.addEventListener('change', setWindowFontScale);
 
-  const textComponent = Text as unknown as { render: ForwardRefRenderFunction<Text, TextProps> };
-  const renderText = textComponent.render;
-  textComponent.render = (props, ref) => {
+  for (const component of [Text, TextInput]) {
+    limitFontScale(component as unknown as TextComponent, fontScale);
+  }
+}
+
+function limitFontScale(component: TextComponent, fontScale: number): void {
+  const renderText = component.render;
+  component.render = (props, ref) => {
     const maxScale = props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier;
     if (!maxScale) {
       return renderText(props, ref);

@@ -109,6 +109,7 @@ export const scenarios: Scenarios = {
       await captureWithText(context, 'discard', t('incidents:draft.discardTitle'));
       await pressButton(context, t('incidents:draft.keep'));
       await pressButton(context, t('incidents:form.save'));
+      await waitForMessageToHide(context, t('incidents:form.saved'));
       await captureWithText(context, 'list-pending', t('incidents:list.offline'));
       await page.getByRole('button', { name: LONG_TITLE }).last().click();
       await captureWithText(context, 'detail-pending', t('incidents:upload.pending.message'));

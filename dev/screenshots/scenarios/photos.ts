@@ -2,8 +2,8 @@ import type { ScenarioContext, Scenarios } from '../types';
 
 import { captureWithText, goBack, openTab, pressRow, waitForMessageToHide } from '../steps';
 
-async function waitForButton({ page }: ScenarioContext, name: string): Promise<void> {
-  await page.getByRole('button', { name }).first().waitFor();
+async function scrollToButton({ page }: ScenarioContext, name: string): Promise<void> {
+  await page.getByRole('button', { name }).first().scrollIntoViewIfNeeded();
 }
 
 // A short screen has no recent activity on the Dashboard.
@@ -26,7 +26,7 @@ export const scenarios: Scenarios = {
       await captureScreen('permission');
       await phone.updateSettings({ permissions: { camera: 'granted', location: 'granted' } });
       await pressRow(context, t('photos:field.take'));
-      await waitForButton(context, t('photos:view'));
+      await scrollToButton(context, t('photos:view'));
       await captureScreen('taken');
       await pressRow(context, t('photos:view'));
       await captureScreen('viewer');
@@ -41,21 +41,21 @@ export const scenarios: Scenarios = {
       await pressRow(context, t('gate:actions.admit'));
       await waitForMessageToHide(context, t('gate:admission.admitted', { name: visitorName }));
       await openEvent(context, visitorName);
-      await waitForButton(context, t('photos:view'));
+      await scrollToButton(context, t('photos:view'));
       await captureScreen('detail');
       await goBack(context);
       await openTab(context, 'inside');
       await pressRow(context, visitorName);
-      await waitForButton(context, t('photos:view'));
+      await scrollToButton(context, t('photos:view'));
       await captureScreen('exit');
       await goBack(context);
       releaseUpload();
       await openTab(context, 'dashboard');
-      await waitForButton(context, t('dashboard:sync.synced'));
+      await scrollToButton(context, t('dashboard:sync.synced'));
 
       phone.network.addRule({ action: { kind: 'status', status: 503 }, target: 'photoDownload' });
       await openEvent(context, visitorName);
-      await waitForButton(context, t('photos:states.failed.title'));
+      await scrollToButton(context, t('photos:states.failed.title'));
       await captureScreen('failed');
       await phone.setOffline(true);
       await pressRow(context, t('photos:states.offline.title'));
@@ -69,7 +69,7 @@ export const scenarios: Scenarios = {
       await pressRow(context, t('dashboard:actions.incident'));
       for (const number of [1, 2, 3, 4]) {
         await pressRow(context, t('photos:field.add'));
-        await waitForButton(context, t('photos:field.removeNumbered', { number }));
+        await scrollToButton(context, t('photos:field.removeNumbered', { number }));
       }
       await page
         .getByText(t('photos:field.limit', { maxCount: 5, photoCount: 4 }))
