@@ -290,7 +290,7 @@ service cloud.firestore {
         return isStaff() && isText(pushToken, 4096);
       }
 
-      // A disabled or moved account reads its document so that the app can say why access ended.
+      // A disabled or moved account reads its document so that the app can report why access ended.
       allow get: if isOwnStaffDocument() && isSessionActive();
 
       // Removal needs no active session: sign-out must stop pushes to a shared phone after expiry.

@@ -8,7 +8,7 @@ import type { Community } from '../seed/types';
 
 export type BiometricsOutcome = 'cancelled' | 'failed' | 'success' | 'unavailable';
 
-/** The state of the fake phone. It survives a reload of the page, as it would a restart. */
+/** The state of the fake phone. It persists across a page reload, as across a restart. */
 export interface PhoneSettings {
   biometrics: BiometricsOutcome;
   isConnected: boolean;

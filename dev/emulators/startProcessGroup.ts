@@ -20,7 +20,7 @@ async function stopGroupsAndExit(signal: NodeJS.Signals): Promise<void> {
   process.exit(128 + constants.signals[signal]);
 }
 
-/** Runs `command` in its own process group, which ends on `stopProcesses`, on Ctrl-C and with this process. */
+/** Runs `command` in its own process group, which ends on `stopProcesses`, SIGINT or exit. */
 export function startProcessGroup(
   command: string,
   commandArguments: string[],

@@ -22,7 +22,7 @@ export interface SeedOptions {
 
 const SEEDED_LOCAL_HOUR = 15;
 
-/** Returns a timezone in which `nowMs` is mid-afternoon, so that the site's day is well under way. */
+/** Returns a timezone in which `nowMs` is mid-afternoon, so that today has past events. */
 function getAfternoonTimezone(nowMs: number): string {
   // Etc/GMT zones count hours west of Greenwich; this keeps them within -12 to +11.
   const westHours = ((new Date(nowMs).getUTCHours() - SEEDED_LOCAL_HOUR + 36) % 24) - 12;

@@ -6,7 +6,7 @@ export const OCCUPIED_UNIT_LABELS =
 /** Has no resident and no phone, so its host cannot be reached. */
 const VACANT_UNIT_LABEL = 'D-22';
 
-/** One resident account answers for every occupied unit. */
+/** One resident account belongs to every occupied unit. */
 export function createUnitInputs(residentUserId: string): UnitInput[] {
   const occupiedUnits = OCCUPIED_UNIT_LABELS.map((label, index) => ({
     label,

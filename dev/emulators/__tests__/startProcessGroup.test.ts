@@ -2,7 +2,7 @@ import { once } from 'node:events';
 
 import { startProcessGroup } from '../startProcessGroup';
 
-test('ends the descendants of the command on stop', async () => {
+test('stopProcesses ends the descendants of the command', async () => {
   const { child, stopProcesses } = startProcessGroup('sh', [
     '-c',
     'sleep 600 & echo started; wait',

@@ -10,7 +10,7 @@ function drawQrCode(canvas: HTMLCanvasElement | null): void {
   }
 }
 
-/** What the camera sees: a pass held up in the dark. */
+/** The fake camera image: a pass on a dark background. */
 export function CameraView({ isTorchOn }: { isTorchOn: boolean }): ReactElement {
   return (
     <div className="camera-view" data-torch={isTorchOn}>

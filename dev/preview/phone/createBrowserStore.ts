@@ -2,7 +2,7 @@ import { createStore, delMany, getMany, keys, setMany } from 'idb-keyval';
 
 import type { Device } from '@/device';
 
-/** IndexedDB survives a reload and, unlike localStorage, has room for photos. */
+/** IndexedDB persists across a reload and, unlike localStorage, has a quota that fits photos. */
 export function createBrowserStore(databaseName: string): Device['storage'] {
   const store = createStore(databaseName, 'values');
   return {

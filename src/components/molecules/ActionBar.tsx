@@ -10,7 +10,7 @@ import { ButtonRow } from './ButtonRow';
 
 interface ActionBarProps {
   children: ReactNode;
-  /** Says why the main action is disabled. */
+  /** The reason that the main action is disabled. */
   reason?: string;
   /** The relative width of each button. */
   weights?: number[];

@@ -37,7 +37,7 @@ const STATUS_STYLES: Record<
   warning: { content: 'onBrightFill', fill: 'warningFill', statusIcon: CloudOff },
 };
 
-/** A result that reads at arm's length. Each new title is announced to screen readers. */
+/** A result in large type. Each new title is announced to screen readers. */
 export function ResultBanner({ detail, icon, status, title }: ResultBannerProps): ReactElement {
   const { colors } = useTheme();
   const { content, fill, statusIcon } = STATUS_STYLES[status];

@@ -6,7 +6,7 @@ import { MINUTE_MS } from '@domain';
 const IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 const IDLE_CHECK_INTERVAL_MS = 1000;
 
-/** Saves the battery: calls `pauseCamera` in the background and after IDLE_TIMEOUT_MS. */
+/** Reduces power use: calls `pauseCamera` in the background and after IDLE_TIMEOUT_MS. */
 export function useCameraPause(isActive: boolean, pauseCamera: () => void): void {
   const { appState, clock } = useRuntime().device;
 

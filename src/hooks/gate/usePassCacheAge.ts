@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import { selectPassesSyncedAt } from '@/store';
 
-/** The sentence that says how current the cached passes are. */
+/** The text that states the age of the pass cache. */
 export function usePassCacheAge(): string {
   const { t } = useTranslation('gate');
   const { formatAge } = useTimeFormatter();

@@ -19,7 +19,7 @@ interface HistoryEvents {
   status: 'offline' | PagingStatus;
 }
 
-/** Cached and pending events match at once; the server's pages join them as they arrive. */
+/** Cached and pending events match immediately; the server's pages are merged as they arrive. */
 export function useHistoryEvents(criteria: HistoryCriteria): HistoryEvents {
   const runtime = useRuntime();
   const isOffline = useStoreSelector(selectIsOffline);

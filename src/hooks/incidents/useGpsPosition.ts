@@ -20,7 +20,7 @@ export interface GpsPosition {
   state: GpsState;
 }
 
-/** Asks for the permission only as the form opens or on a press, so never over the camera. */
+/** Requests the permission only as the form opens or on a press, so never over the camera. */
 export function useGpsPosition({ hasInitialPosition, onLocated }: GpsPositionOptions): GpsPosition {
   const { appState, location, permissions } = useRuntime().device;
   const [state, setState] = useState<GpsState>(hasInitialPosition ? 'located' : 'locating');

@@ -17,11 +17,11 @@ interface ResolutionForm {
   control: Control<ResolutionValues>;
   /** Trimmed. */
   note: string;
-  /** Says why `note` cannot be sent. */
+  /** The reason that `note` cannot be sent. */
   noteProblem: string | undefined;
 }
 
-/** The resolution note. It is kept as a draft until somebody resolves `incident`. */
+/** The resolution note. It is kept as a draft until `incident` is resolved. */
 export function useResolutionForm(incident: Incident): ResolutionForm {
   const { t } = useTranslation(['incidents', 'common']);
   const draft = useDraft<ResolutionValues>(`incidentResolution:${incident.id}`);

@@ -3,7 +3,7 @@ import { BackHandler, Keyboard } from 'react-native';
 
 import { useFloatingMessage } from '@/components';
 
-/** Dismisses the keyboard and any floating message, and takes over Android's back button. */
+/** Dismisses the keyboard and any floating message, and handles Android's back button. */
 export function useOverlayFocus(onBack: () => void): void {
   const showMessage = useFloatingMessage();
 

@@ -14,7 +14,7 @@ export interface BiometricUnlock {
   showPrompt(): Promise<void>;
 }
 
-/** Shows the prompt once by itself, so that cancelling it leaves the lock screen usable. */
+/** Shows the prompt automatically once, so that cancelling leaves the lock screen usable. */
 export function useBiometricUnlock(): BiometricUnlock {
   const { t } = useTranslation(['session', 'common']);
   const { device, store } = useRuntime();

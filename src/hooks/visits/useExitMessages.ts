@@ -23,7 +23,7 @@ export function useAlreadyExitedMessage(): (visitorName: string, exitAt: number)
   );
 }
 
-/** Tells the guard, once, that the server rejected a queued exit as a double exit. */
+/** Reports, once, that the server rejected a queued exit as a double exit. */
 export function useDoubleExitMessage(): void {
   const { store } = useRuntime();
   const visit = useStoreSelector((state) => state.status.doubleExitVisit);

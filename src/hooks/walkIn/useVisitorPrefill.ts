@@ -12,7 +12,7 @@ import type { ManualEntryForm } from './useManualEntryForm';
 type Prefill = Pick<ManualEntryValues, 'passId' | 'plate' | 'unitId' | 'visitorName'>;
 
 interface VisitorPrefill {
-  /** The visitor of the route, while the form holds an unfinished entry of somebody else. */
+  /** The visitor of the route, while the form contains the draft of another visitor. */
   conflictingName?: string;
   keepEntry(): void;
   replaceEntry(): void;

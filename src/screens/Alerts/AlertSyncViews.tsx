@@ -19,7 +19,7 @@ interface NoAlertsViewProps {
   title: string;
 }
 
-/** Shown in place of alerts. It claims that none exist only when the server has said so. */
+/** Shown in place of alerts. The empty state requires a current snapshot. */
 export function NoAlertsView({ hint, syncState, title }: NoAlertsViewProps): ReactElement {
   const { t } = useTranslation(['alerts', 'common']);
   const { syncNow } = useRuntime();

@@ -7,7 +7,7 @@ import { Notice } from '@/components';
 import { useStoreSelector } from '@/hooks/app';
 import { selectIsOffline } from '@/store';
 
-/** Says what to do instead of typing a short code. Null while online. */
+/** Shows the alternative to a short code. Null while online. */
 export function OfflineCodeNotice({ isEntry }: { isEntry: boolean }): ReactElement | null {
   const { t } = useTranslation('gate');
   const isOffline = useStoreSelector(selectIsOffline);

@@ -11,7 +11,7 @@ import { ActionBar, Button, ConfirmSheet, FooterNotice } from '@/components';
 
 interface StatusFooterProps {
   currentStatus: IncidentStatus;
-  /** Says why `resolutionNote` cannot be sent. */
+  /** The reason that `resolutionNote` cannot be sent. */
   noteProblem: string | undefined;
   resolutionNote: string;
   statusChange: StatusChange;

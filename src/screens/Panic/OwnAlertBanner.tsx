@@ -10,7 +10,7 @@ import {
   selectOwnAlertStatus,
 } from '@/store/selectors/panic';
 
-/** Leads back to the Panic screen until the user has seen that the alert is resolved. */
+/** Links to the Panic screen until the user has seen that the alert is resolved. */
 export function OwnAlertBanner(): ReactElement | null {
   const { t } = useTranslation('panic');
   const { panic } = useRuntime();

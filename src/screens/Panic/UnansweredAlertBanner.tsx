@@ -11,7 +11,7 @@ import { useAlarmVibration } from '@/hooks/panic';
 import { selectIsOffline, selectSessionPhase, updateStatus } from '@/store';
 import { selectUnansweredAlerts } from '@/store/selectors/panic';
 
-/** Another user's unanswered alert. It names nobody while the app is locked. */
+/** Another user's unanswered alert. It omits `guardName` while the app is locked. */
 export function UnansweredAlertBanner(): ReactElement | null {
   const { t } = useTranslation('panic');
   const { store } = useRuntime();

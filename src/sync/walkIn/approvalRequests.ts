@@ -50,7 +50,7 @@ function cancelRequest({ server }: Services, requestId: string): void {
   void server.callFunction('cancelApproval', { requestId }).catch(() => undefined);
 }
 
-/** Makes one attempt: a queued request would reach the host after the visitor has gone. */
+/** Makes one attempt: a queued request would reach the host after the visitor has left. */
 async function sendRequest(services: Services, walkIn: WalkIn, requestId: string): Promise<void> {
   const { persistence, server, store } = services;
   const { companions, id, plate, unitId, visitorName } = walkIn;
@@ -60,7 +60,7 @@ async function sendRequest(services: Services, walkIn: WalkIn, requestId: string
     return;
   }
   try {
-    const input = { companions, id: requestId, plate, unitId, visitorName };
+    const input = { companions, id: requestId, plannedVisitId: id, plate, unitId, visitorName };
     // The draft is stored first, so that an answer after process death still finds its visitor.
     await persistence.flushRecords().catch(() => undefined);
     const { request } = await server.callFunction('requestApproval', input);

@@ -81,7 +81,7 @@ test('does not queue a request that was made offline', async () => {
   expect(phone.network.getRequests('requestApproval')).toEqual([]);
 });
 
-test('sends no second push when it asks again after a lost response', async () => {
+test('sends no second push when the request is repeated after a lost response', async () => {
   phone.network.addRule({ action: { kind: 'drop_response' }, target: 'requestApproval', times: 1 });
   openWalkIn();
   await waitForState('unreachable');
@@ -92,7 +92,7 @@ test('sends no second push when it asks again after a lost response', async () =
   expect(await fixture.getPushesTo(fixture.resident, 'approval_request')).toHaveLength(1);
 });
 
-test('accepts a late approval of a request that reached nobody', async () => {
+test('accepts a late approval of an unreachable request', async () => {
   await fixture.failPushesTo(fixture.resident, 'undelivered');
   openWalkIn();
   await waitForState('unreachable');
@@ -100,6 +100,24 @@ test('accepts a late approval of a request that reached nobody', async () => {
   await answerRequest(fixture, 'approved');
 
   await waitUntil(() => expect(getState()).toBe('approved'));
+});
+
+test('alerts a supervisor to the decline of a request that arrived after the override', async () => {
+  const releaseRequest = phone.network.addRule({
+    action: { kind: 'hold' },
+    target: 'requestApproval',
+  });
+  openWalkIn();
+  await admitWalkIn(runtime, getWalkIn(), 'Delivery');
+  await waitUntil(() => fixture.getRecords('visits'));
+  releaseRequest();
+  await waitUntil(() => fixture.getPushesTo(fixture.resident, 'approval_request'));
+
+  await answerRequest(fixture, 'declined');
+
+  expect(await fixture.getRecords('supervisorAlerts')).toMatchObject([
+    { problems: ['host_declined'] },
+  ]);
 });
 
 test('keeps a request and its photo across process death', async () => {

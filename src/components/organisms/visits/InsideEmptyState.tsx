@@ -15,7 +15,7 @@ interface InsideEmptyStateProps {
   onClearFilters: () => void;
 }
 
-/** Says why the Inside list has no rows. */
+/** The empty states of the Inside list. */
 export function InsideEmptyState({
   hasVisits,
   isLoaded,

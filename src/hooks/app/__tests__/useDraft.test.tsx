@@ -7,7 +7,7 @@ import { createPhotoItems } from '@/sync/records/createPhotoItems';
 import { createEntryItem, SESSION_USER } from '../../../../test/support/records';
 import { useDraft } from '../useDraft';
 
-test('discard keeps a photo that is queued for upload', () => {
+test('discardDraft keeps a photo that is queued for upload', () => {
   const runtime = { photos: { deletePhoto: jest.fn() }, store: createStore() };
   runtime.store.dispatch(startSession(SESSION_USER));
   runtime.store.dispatch(saveOutboxItems(createPhotoItems(createEntryItem(), ['queued.jpg'])));

@@ -24,7 +24,7 @@ test.each([
   expect(onDeny).not.toHaveBeenCalled();
 });
 
-test('takes a typed reason alone', async () => {
+test('accepts a typed reason without a preset', async () => {
   const onDeny = submitDenial({ note: ' Wrong gate ' });
 
   await waitFor(() => expect(onDeny).toHaveBeenCalledWith({ note: 'Wrong gate', reason: 'other' }));

@@ -45,7 +45,7 @@ test('a row names the denial of an unidentified code', () => {
   expect(screen.getByLabelText('Unknown visitor, Denied, Invalid code, 14:32')).toBeTruthy();
 });
 
-test('a row says that a failed event was not sent', () => {
+test('a row marks a failed event as not sent', () => {
   renderComponent(
     <AccessEventRow event={ENTRY} onPress={jest.fn()} sendState="failed" timeText="14:32" />,
   );

@@ -76,13 +76,13 @@ describe('PanicSummary', () => {
 describe('PanicSteps', () => {
   const props = { alert, formatTime: () => '02:14', isOffline: true, isSaved: true };
 
-  test('says that a queued alert is not saved when storage failed', () => {
+  test('marks a queued alert as not saved when storage failed', () => {
     renderComponent(<PanicSteps {...props} isSaved={false} status="queued" />);
 
     expect(screen.getByText('Not saved on this phone')).toBeOnTheScreen();
   });
 
-  test('does not claim that nobody has answered while offline', () => {
+  test('does not report the alert as unanswered while offline', () => {
     renderComponent(<PanicSteps {...props} status="sent" />);
 
     expect(screen.getByText("Offline: an answer can't show here")).toBeOnTheScreen();
