@@ -1,6 +1,7 @@
 import type { AccessEvent, SupervisorAlert } from '@domain';
 
 import { useStoreSelector } from '@/hooks/app';
+import { selectEvent } from '@/store';
 import { getEntryEventId } from '@domain';
 
 interface SupervisorAlertRecords {
@@ -15,7 +16,7 @@ export function useSupervisorAlert(alertId: string): SupervisorAlertRecords {
   const alert = useStoreSelector(({ cache }) => cache.supervisorAlerts[alertId]);
   return {
     alert: alert?.state === 'open' ? alert : undefined,
-    entryEvent: useStoreSelector(({ cache }) => cache.accessEvents[getEntryEventId(alertId)]),
+    entryEvent: useStoreSelector((state) => selectEvent(state, getEntryEventId(alertId))),
     isVisitorInside: useStoreSelector(({ cache }) => cache.visits[alertId]?.state === 'inside'),
   };
 }

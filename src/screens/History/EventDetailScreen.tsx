@@ -8,7 +8,7 @@ import { Notice, SectionTitle, SEND_STATE_STYLES, StackScreen } from '@/componen
 import { EventFacts, EventNotes, EventSummary } from '@/components/organisms/history';
 import { useNowMs, useStoreSelector, useTimeFormatter } from '@/hooks/app';
 import { PhotoThumbnail } from '@/screens/Photos';
-import { selectEventSendStates } from '@/store';
+import { selectEvent, selectEventSendStates } from '@/store';
 
 const PHOTO_SIZE = 160;
 
@@ -21,7 +21,7 @@ export function EventDetailScreen({
   const { formatDateTime } = useTimeFormatter();
   const { id } = route.params.event;
   // The server's copy replaces a pending event while the screen is open.
-  const event = useStoreSelector((state) => state.cache.accessEvents[id]) ?? route.params.event;
+  const event = useStoreSelector((state) => selectEvent(state, id)) ?? route.params.event;
   const sendState = useStoreSelector(selectEventSendStates).get(id);
 
   return (

@@ -17,14 +17,17 @@ function selectCachedEvents(state: AppState): Record<string, AccessEvent> {
   return state.cache.accessEvents;
 }
 
+function selectArchivedEvents(state: AppState): Record<string, AccessEvent> {
+  return state.cache.archivedEvents;
+}
+
 function selectToday(state: AppState): TimeRange | null {
   return state.status.today;
 }
 
 // What depends only on the cache is memoized separately, so that Admit does not recompute it.
-export const selectSortedCachedEvents = createSelector([selectCachedEvents], (events) =>
-  Object.values(events).sort(compareEvents),
-);
+export const selectSortedCachedEvents = createSelector([selectCachedEvents], sortEvents);
+const selectSortedArchivedEvents = createSelector([selectArchivedEvents], sortEvents);
 
 const selectCachedTodayCounts = createSelector(
   [selectSortedCachedEvents, selectToday],
@@ -34,6 +37,16 @@ const selectCachedTodayCounts = createSelector(
 /** Newest first. A missed exit has the time of the entry that closed it, and lists below it. */
 export function compareEvents(left: AccessEvent, right: AccessEvent): number {
   return right.at - left.at || Number(left.missedExit ?? false) - Number(right.missedExit ?? false);
+}
+
+function sortEvents(events: Record<string, AccessEvent>): AccessEvent[] {
+  return Object.values(events).sort(compareEvents);
+}
+
+/** A listener can deliver an archived event again. Of two events with one id, the last is kept. */
+function mergeEvents(...eventLists: AccessEvent[][]): AccessEvent[] {
+  const eventsById = new Map(eventLists.flat().map((event) => [event.id, event]));
+  return [...eventsById.values()].sort(compareEvents);
 }
 
 /** The events in the outbox that the server state does not hold yet, newest first. */
@@ -46,26 +59,30 @@ const selectPendingEvents = createSelector(
       .sort(compareEvents),
 );
 
-/** The cached and pending events, newest first. */
+/** The pending, archived and cached events, newest first. */
 export const selectRecentEvents = createSelector(
-  [selectPendingEvents, selectSortedCachedEvents],
-  (pendingEvents, cachedEvents) => [...pendingEvents, ...cachedEvents].sort(compareEvents),
+  [selectPendingEvents, selectSortedArchivedEvents, selectSortedCachedEvents],
+  mergeEvents,
 );
 
 /** The first LATEST_EVENT_COUNT of `selectRecentEvents`, without merging the whole lists. */
 export const selectLatestEvents = createSelector(
-  [selectPendingEvents, selectSortedCachedEvents],
-  (...eventLists) =>
-    eventLists
-      .flatMap((events) => events.slice(0, LATEST_EVENT_COUNT))
-      .sort(compareEvents)
-      .slice(0, LATEST_EVENT_COUNT),
+  [selectPendingEvents, selectSortedArchivedEvents, selectSortedCachedEvents],
+  (...eventLists) => {
+    const newestEventLists = eventLists.map((events) => events.slice(0, LATEST_EVENT_COUNT));
+    return mergeEvents(...newestEventLists).slice(0, LATEST_EVENT_COUNT);
+  },
 );
 
-/** The cached or pending exit of the visit. */
+/** The cached or archived event. */
+export function selectEvent({ cache }: AppState, eventId: string): AccessEvent | undefined {
+  return cache.accessEvents[eventId] ?? cache.archivedEvents[eventId];
+}
+
+/** The stored or pending exit of the visit. */
 export function selectExitEvent(state: AppState, visitId: string): AccessEvent | undefined {
   const eventId = getExitEventId(visitId);
-  return state.cache.accessEvents[eventId] ?? selectPendingRecords(state).events.get(eventId);
+  return selectEvent(state, eventId) ?? selectPendingRecords(state).events.get(eventId);
 }
 
 /** By event id. An event that is not in the outbox has no entry. */

@@ -3,7 +3,7 @@ import type { PayloadAction } from '@reduxjs/toolkit';
 import { createSlice, original } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
-import type { CollectionName, CollectionRecords, Site } from '@domain';
+import type { AccessEvent, CollectionName, CollectionRecords, Site } from '@domain';
 
 export type CachedCollectionName = Exclude<
   CollectionName,
@@ -18,6 +18,8 @@ export type RecordLists = { [Name in CachedCollectionName]?: CollectionRecords[N
 
 /** The last known server state. Selectors add the outbox items to it. */
 export interface CacheState extends CachedCollections {
+  /** Events of earlier days. They are apart, so that a new event does not sort and write them. */
+  archivedEvents: Record<string, AccessEvent>;
   /** The collections that have been downloaded at least once. */
   loadedCollections: Partial<Record<CachedCollectionName, true>>;
   site: Site | null;
@@ -28,6 +30,7 @@ export interface CacheState extends CachedCollections {
 const initialState: CacheState = {
   accessEvents: {},
   approvalRequests: {},
+  archivedEvents: {},
   handoverNotes: {},
   incidents: {},
   loadedCollections: {},
@@ -90,6 +93,25 @@ export const cacheSlice = createSlice({
   initialState,
   name: 'cache',
   reducers: {
+    /** Archives the events before `archiveBeforeMs`, and evicts those before `evictBeforeMs`. */
+    archiveEvents(
+      state,
+      { payload }: PayloadAction<{ archiveBeforeMs: number; evictBeforeMs: number }>,
+    ) {
+      const { accessEvents, archivedEvents } = original(state) ?? state;
+      const oldEvents = Object.values(accessEvents).filter(
+        ({ at }) => at < payload.archiveBeforeMs,
+      );
+      for (const event of oldEvents) {
+        state.archivedEvents[event.id] = event;
+        Reflect.deleteProperty(state.accessEvents, event.id);
+      }
+      for (const { at, id } of [...Object.values(archivedEvents), ...oldEvents]) {
+        if (at < payload.evictBeforeMs) {
+          Reflect.deleteProperty(state.archivedEvents, id);
+        }
+      }
+    },
     /** For records that the phone created: the server's copy, if already cached, has more fields. */
     cacheMissingRecords(state, { payload }: PayloadAction<RecordLists>) {
       mergeRecordLists(state, payload, false);
@@ -121,6 +143,7 @@ export const cacheSlice = createSlice({
 });
 
 export const {
+  archiveEvents,
   cacheMissingRecords,
   cacheRecords,
   cacheSite,

@@ -15,13 +15,12 @@ import {
   defineWatchlistQuery,
 } from '@/data/services/queryDefinitions';
 import { cacheRecords, evictRecords, markCollectionLoaded } from '@/store';
-import { DAY_MS, hasSupervisorRights, SESSION_DURATION_MS } from '@domain';
+import { hasSupervisorRights, SESSION_DURATION_MS } from '@domain';
 
 import type { Services } from '../types';
 import type { SyncSource } from './syncSource';
 
-// A site day lasts at most 25 hours.
-const RECENT_EVENT_WINDOW_MS = 1.05 * DAY_MS;
+import { RECENT_EVENT_WINDOW_MS } from './pruneCache';
 
 /**
  * Keeps the cache equal to a query's result. `canEvict` selects the cached records that the query
