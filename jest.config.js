@@ -67,5 +67,6 @@ module.exports = {
   // The tests mostly wait for the emulators, whose four function workers limit the concurrency.
   maxWorkers: 3,
   projects: [nodeProject, reactNativeProject],
+  testSequencer: '<rootDir>/test/support/jest/sequenceTests.js',
   testTimeout: 60_000,
 };

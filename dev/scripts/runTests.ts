@@ -23,7 +23,14 @@ async function runJest(jestArguments: string[]): Promise<TestFileResult[]> {
   await rm(RESULTS_FILE, { force: true });
   const jest = startProcessGroup(
     process.execPath,
-    [require.resolve('jest/bin/jest'), '--json', `--outputFile=${RESULTS_FILE}`, ...jestArguments],
+    [
+      // The workers inherit this. Rendering allocates faster than the default size allows for.
+      '--max-semi-space-size=64',
+      require.resolve('jest/bin/jest'),
+      '--json',
+      `--outputFile=${RESULTS_FILE}`,
+      ...jestArguments,
+    ],
     { cwd: PROJECT_DIRECTORY, stdio: 'inherit' },
   );
   process.exitCode = (await jest.exited) ?? 1;
@@ -63,7 +70,11 @@ function printSummary(results: TestFileResult[]): void {
 async function runTests(jestArguments: string[]): Promise<void> {
   console.log(`Starting the Firebase emulators (log: ${EMULATOR_LOG_FILE})`);
   const emulators = await startEmulators({
-    environment: { GATELIGHT_RESEND_DELAY_MS: String(TEST_RESEND_DELAY_MS) },
+    environment: {
+      GATELIGHT_RESEND_DELAY_MS: String(TEST_RESEND_DELAY_MS),
+      // In a run of minutes, Java's optimizing compiler costs more processor time than it saves.
+      JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1',
+    },
   });
   try {
     const results = await runJest(jestArguments);

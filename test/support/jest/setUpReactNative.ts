@@ -8,3 +8,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// React's development build captures a stack for each element. Jest's limit of 100 frames is slow.
+Error.stackTraceLimit = 10;
