@@ -69,12 +69,14 @@ async function writeUnits(
 ): Promise<void> {
   let completedCount = 0;
   for (const batchUnits of splitIntoBatches(units, WRITE_BATCH_SIZE)) {
-    const batch = firestore.batch();
-    for (const unit of batchUnits) {
-      // The collection's converter replaces updatedAt with the server timestamp.
-      batch.set(getReference(firestore, 'units', unit.id), { ...unit, updatedAt: Date.now() });
-    }
-    await batch.commit();
+    // Unlike a batch, a transaction is retried when the result of its commit is unknown.
+    await firestore.runTransaction(async (transaction) => {
+      for (const unit of batchUnits) {
+        // The collection's converter replaces updatedAt with the server timestamp.
+        const record = { ...unit, updatedAt: Date.now() };
+        transaction.set(getReference(firestore, 'units', unit.id), record);
+      }
+    });
     completedCount += batchUnits.length;
     onProgress?.('Writing units', completedCount, units.length);
   }

@@ -1,8 +1,8 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import * as z from 'zod';
 
-import type { Callables, PassInput } from '@domain';
+import type { Callables, Pass, PassInput } from '@domain';
 
 import { formatQrPayload, PASS_TYPES } from '@domain';
 
@@ -51,20 +51,16 @@ export async function issuePass(context: SigningContext, input: PassInput): Prom
   const passId = passReference.id;
   const signature = signPass(signingKey, passId, siteId);
 
-  const shortCode = await firestore.runTransaction(async (transaction) => {
-    const reservedCode = await reserveShortCode(context, transaction, passId, siteId);
-    transaction.create(passReference, {
-      ...passFields,
-      id: passId,
-      requirePhoto,
-      signatureHash: hashSignature(signature),
-      siteId,
-      status: 'active',
-      unitLabel: label,
-      updatedAt: Date.now(),
-      usesLeft: passFields.type === 'single' ? 1 : undefined,
-    });
-    return reservedCode;
+  const shortCode = await savePassWithShortCode(context, {
+    ...passFields,
+    id: passId,
+    requirePhoto,
+    signatureHash: hashSignature(signature),
+    siteId,
+    status: 'active',
+    unitLabel: label,
+    updatedAt: Date.now(),
+    usesLeft: passFields.type === 'single' ? 1 : undefined,
   });
 
   // Reading the pass back gives the `updatedAt` that the database assigned.
@@ -72,18 +68,21 @@ export async function issuePass(context: SigningContext, input: PassInput): Prom
   return { pass, qrText: formatQrPayload({ passId, signature, siteId }), shortCode };
 }
 
-async function reserveShortCode(
-  context: SigningContext,
-  transaction: Transaction,
-  passId: string,
-  siteId: string,
-): Promise<string> {
+/** Resolves to the short code, which no other pass has. */
+async function savePassWithShortCode(context: SigningContext, pass: Pass): Promise<string> {
+  const { firestore, signingKey } = context;
   const shortCode = generateShortCode();
-  const codeHash = hashShortCode(context.signingKey, shortCode);
-  const reference = getReference(context.firestore, 'passCodes', codeHash);
-  if (await findRecord(reference, transaction)) {
-    return reserveShortCode(context, transaction, passId, siteId);
-  }
-  transaction.create(reference, { passId, siteId });
-  return shortCode;
+  const codeReference = getReference(firestore, 'passCodes', hashShortCode(signingKey, shortCode));
+
+  const isSaved = await firestore.runTransaction(async (transaction) => {
+    const reservation = await findRecord(codeReference, transaction);
+    if (reservation) {
+      // The SDK retries a commit whose result is unknown, so the reservation may be this one.
+      return reservation.passId === pass.id;
+    }
+    transaction.create(codeReference, { passId: pass.id, siteId: pass.siteId });
+    transaction.create(getReference(firestore, 'passes', pass.id), pass);
+    return true;
+  });
+  return isSaved ? shortCode : savePassWithShortCode(context, pass);
 }
