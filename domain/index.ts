@@ -6,6 +6,7 @@ export * from './entities';
 export * from './enums';
 export * from './incidents';
 export * from './limits';
+export * from './names';
 export * from './passes';
 export * from './photos';
 export * from './plates';

@@ -4,7 +4,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { User } from '@domain';
 
-import { MAX_NAME_LENGTH } from '@domain';
+import { truncateName } from '@domain';
 
 import type { AdminServices, BulkOptions } from './types';
 
@@ -43,7 +43,7 @@ async function findResidents(services: AdminServices, emails: string[]): Promise
   return emails.map((email) => {
     const account = accounts.find((candidate) => candidate.email?.toLowerCase() === email);
     const id = account?.uid ?? randomUUID();
-    const displayName = (account?.displayName ?? email).slice(0, MAX_NAME_LENGTH);
+    const displayName = truncateName(account?.displayName ?? email);
     const user = { authId: id, disabled: account?.disabled ?? false, displayName, id };
     return { email, isNew: !account, user };
   });

@@ -6,7 +6,7 @@ import { defineChangesQuery } from '@/data/services/queryDefinitions';
 import { selectSessionUser, selectSyncState } from '@/store';
 import { recordDenial } from '@/sync/records/recordDenial';
 import { signIn } from '@/sync/session/signIn';
-import { HOUR_MS } from '@domain';
+import { HOUR_MS, MAX_NAME_LENGTH } from '@domain';
 
 import { updateUser } from '../../admin/operations/updateUser';
 import { startGate } from '../app/gate/scanDriver';
@@ -21,7 +21,12 @@ beforeEach(async () => {
   ({ phone, runtime } = await startGate(guard));
 });
 
-test('a page request survives a reconnection', async () => {
+function recordInvalidCode() {
+  const denial = { id: randomUUID(), reason: 'invalid_code', unitLabel: '', visitorName: '' };
+  return recordDenial(runtime, denial);
+}
+
+test('a page request succeeds across a reconnection', async () => {
   const page = fetchPage(phone.firebase, defineChangesQuery('units', fixture.site.id, 0));
 
   await reconnectListeners(phone.firebase);
@@ -77,12 +82,7 @@ test('a refusal that arrives after a renewal does not fail the record', async ()
     times: 1,
   });
   const readCount = phone.network.getRequests('batchGet').length;
-  await recordDenial(runtime, {
-    id: randomUUID(),
-    reason: 'expired',
-    unitLabel: '',
-    visitorName: '',
-  });
+  await recordInvalidCode();
   await waitUntil(() => phone.network.getRequests('batchGet').length > readCount);
 
   await signIn(runtime, guard.email, guard.password);
@@ -99,12 +99,7 @@ test('a record whose response was lost syncs at its replay', async () => {
     times: 1,
   });
 
-  await recordDenial(runtime, {
-    id: randomUUID(),
-    reason: 'expired',
-    unitLabel: '',
-    visitorName: '',
-  });
+  await recordInvalidCode();
 
   await waitUntil(() => expect(runtime.store.getState().outbox.items).toEqual([]));
   expect(await fixture.getRecords('accessEvents')).toHaveLength(1);
@@ -116,4 +111,14 @@ test('a role change reaches the session without a sign-in', async () => {
   await waitUntil(() =>
     expect(selectSessionUser(runtime.store.getState()).role).toBe('supervisor'),
   );
+});
+
+test('a displayName above MAX_NAME_LENGTH does not make the rules refuse a record', async () => {
+  const user = await fixture.getRecord('users', guard.id);
+  await fixture.saveRecord('users', { ...user, displayName: 'a'.repeat(MAX_NAME_LENGTH + 1) });
+  await waitUntil(() => selectSessionUser(runtime.store.getState()).displayName.startsWith('aaa'));
+
+  await recordInvalidCode();
+
+  expect(await waitUntil(() => fixture.getRecords('accessEvents'))).toHaveLength(1);
 });

@@ -4,7 +4,7 @@ import { getErrorCode } from '@/data/firebase/errors';
 import { authenticateUser, removeAuthUser } from '@/data/services/auth';
 import { fetchUser } from '@/data/services/users';
 import { endSession, selectSessionUser, setAccessProblem, startSession } from '@/store';
-import { MAX_NAME_LENGTH } from '@domain';
+import { truncateName } from '@domain';
 
 import type { Services } from '../types';
 
@@ -78,7 +78,7 @@ async function openSession(
       await persistence.eraseData();
     }
     clock.setServerTime(issuedAt);
-    const displayName = user.displayName.slice(0, MAX_NAME_LENGTH);
+    const displayName = truncateName(user.displayName);
     store.dispatch(startSession({ displayName, email, role, signedInAt, siteId, userId }));
     await persistence.flushRecords();
     return null;

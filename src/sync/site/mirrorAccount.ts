@@ -3,6 +3,7 @@ import type { SessionUser } from '@/store';
 import { refreshIdToken } from '@/data/services/auth';
 import { listenToDocument } from '@/data/services/queries';
 import { cacheSite, setAccessProblem, updateSessionUser } from '@/store';
+import { truncateName } from '@domain';
 
 import type { Services } from '../types';
 import type { SyncSource } from './syncSource';
@@ -28,7 +29,7 @@ export function mirrorAccount({ firebase, store }: Services, sessionUser: Sessio
       { collectionName: 'users', id: sessionUser.userId },
       ({ disabled, displayName, role, siteId }) => {
         setIsCurrent(true);
-        store.dispatch(updateSessionUser({ displayName }));
+        store.dispatch(updateSessionUser({ displayName: truncateName(displayName) }));
         if (disabled) {
           store.dispatch(setAccessProblem('account_disabled'));
         } else if (!role || siteId !== sessionUser.siteId) {
