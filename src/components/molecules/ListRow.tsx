@@ -2,11 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import type { PressableProps } from 'react-native';
 
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ColorName, TextVariant } from '@/assets/theme';
 
 import { spacing } from '@/assets/theme';
+import { useIsLargeText } from '@/utils';
 
 import type { RowPosition } from './RowSurface';
 
@@ -26,8 +27,6 @@ export interface ListRowProps
   titleTone?: ColorName;
   trailing?: ReactNode;
 }
-
-const MAX_INLINE_MARKS_FONT_SCALE = 1.15;
 
 function renderSecondary(content: ReactNode, variant: TextVariant): ReactNode {
   if (typeof content !== 'string') {
@@ -54,7 +53,7 @@ export function ListRow({
   trailing,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const isLargeText = useWindowDimensions().fontScale > MAX_INLINE_MARKS_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   const markContent = renderSecondary(marks, 'caption');
   const trailingMarks = !isLargeText && markContent;
   const content = (

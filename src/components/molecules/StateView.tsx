@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Tone } from '@/assets/theme';
 
 import { spacing } from '@/assets/theme';
-import { useIsShortScreen } from '@/utils';
+import { useIsLargeText } from '@/utils';
 
 import type { IconComponent } from '../atoms';
 import type { ActionProps } from './Notice';
@@ -28,10 +28,10 @@ export function StateView({
   title,
   tone = 'accent',
 }: StateViewProps): ReactElement {
-  const isShort = useIsShortScreen();
+  const isLargeText = useIsLargeText();
   return (
-    <FadeIn style={[styles.state, isShort && styles.shortState]}>
-      <IconDisc icon={icon} size={isShort ? 64 : 96} tone={tone} />
+    <FadeIn style={[styles.state, isLargeText && styles.compactState]}>
+      <IconDisc icon={icon} size={isLargeText ? 64 : 96} tone={tone} />
       <View style={styles.text}>
         <AppText isCentered role="heading" variant="header">
           {title}
@@ -49,7 +49,7 @@ export function StateView({
 
 const styles = StyleSheet.create({
   action: { minWidth: 160 },
-  shortState: { gap: spacing.md, padding: spacing.sm },
+  compactState: { gap: spacing.md, padding: spacing.sm },
   state: {
     alignItems: 'center',
     flexGrow: 1,
