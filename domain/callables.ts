@@ -105,7 +105,10 @@ export interface Callables {
   markHandoverRead: { request: { noteId: string }; response: object };
   removeWatchlistEntry: { request: { entryId: string }; response: object };
   requestApproval: {
-    request: Pick<ApprovalRequest, 'companions' | 'id' | 'plate' | 'unitId' | 'visitorName'>;
+    request: Pick<ApprovalRequest, 'companions' | 'id' | 'plate' | 'unitId' | 'visitorName'> & {
+      /** The id that the visit has if the visitor is admitted. */
+      plannedVisitId?: string;
+    };
     response: { request: ApprovalRequest };
   };
   resolvePanic: { request: { alertId: string }; response: { alert: PanicAlert } };

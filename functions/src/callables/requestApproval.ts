@@ -8,15 +8,21 @@ import type { StaffContext } from '../defineCallable';
 
 import { defineStaffCallable } from '../defineCallable';
 import { pushToResidents } from '../push';
-import { createRecordOnce, getReference, getSiteRecord, updateSiteRecord } from '../records';
+import {
+  createRecordOnce,
+  findSiteRecord,
+  getReference,
+  getSiteRecord,
+  updateSiteRecord,
+} from '../records';
 import { allowAbsent, companionsSchema, idSchema, nameSchema, plateSchema } from '../schemas';
 
 export const requestApproval = defineStaffCallable<'requestApproval'>({
-  async handleRequest(context, input) {
+  async handleRequest(context, { plannedVisitId, ...input }) {
     const { firestore, nowMs, staff } = context;
     const unit = await getSiteRecord(getReference(firestore, 'units', input.unitId), staff.siteId);
     const reference = getReference(firestore, 'approvalRequests', input.id);
-    const { isCreated, record: request } = await createRecordOnce(reference, {
+    const { isCreated, record } = await createRecordOnce(reference, {
       ...input,
       createdAt: nowMs,
       expiresAt: nowMs + APPROVAL_TIMEOUT_MS,
@@ -27,8 +33,11 @@ export const requestApproval = defineStaffCallable<'requestApproval'>({
       unitLabel: unit.label,
     });
     if (!isCreated) {
-      return { request };
+      return { request: record };
     }
+    const request = plannedVisitId
+      ? await linkStoredVisit(context, record, plannedVisitId)
+      : record;
     const reachedCount = await pushToResidents(context, unit, {
       companions: request.companions,
       kind: 'approval_request',
@@ -42,11 +51,31 @@ export const requestApproval = defineStaffCallable<'requestApproval'>({
   schema: z.strictObject({
     companions: companionsSchema,
     id: idSchema,
+    plannedVisitId: allowAbsent(idSchema),
     plate: allowAbsent(plateSchema),
     unitId: idSchema,
     visitorName: nameSchema,
   }),
 });
+
+/**
+ * An override that reached the server before `request` could not link itself to it. Without the
+ * link, a decline would raise no supervisor alert.
+ */
+async function linkStoredVisit(
+  { firestore, staff }: StaffContext,
+  request: ApprovalRequest,
+  visitId: string,
+): Promise<ApprovalRequest> {
+  const visit = await findSiteRecord(getReference(firestore, 'visits', visitId), staff.siteId);
+  if (visit?.entryGuardId !== staff.userId) {
+    return request;
+  }
+  const reference = getReference(firestore, 'approvalRequests', request.id);
+  return updateSiteRecord(reference, staff.siteId, (storedRequest) =>
+    storedRequest.visitId === undefined ? { visitId } : null,
+  );
+}
 
 /** Keeps an answer or a cancellation that arrived while the push was outstanding. */
 function markUnreachable(
