@@ -1,3 +1,4 @@
+export * from './useCallPhone';
 export * from './useDraft';
 export * from './useNowMs';
 export * from './useOpenSettings';

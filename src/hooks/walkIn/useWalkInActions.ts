@@ -4,7 +4,7 @@ import type { GuardDenial } from '@/components/organisms/gate';
 import type { OpenWalkIn, WalkInVisitor } from '@/store/selectors/walkIns';
 
 import { useFloatingMessage } from '@/components';
-import { useRuntime, useStoreSelector } from '@/hooks/app';
+import { useCallPhone, useRuntime, useStoreSelector } from '@/hooks/app';
 import { useFinishEntry } from '@/hooks/gate';
 import {
   admitWalkIn,
@@ -33,6 +33,7 @@ export interface WalkInActions {
 export function useWalkInActions(walkIn: OpenWalkIn): WalkInActions {
   const { t } = useTranslation(['walkIn', 'gate']);
   const runtime = useRuntime();
+  const callPhone = useCallPhone();
   const showMessage = useFloatingMessage();
   const { confirmAdmission, returnToDashboard } = useFinishEntry();
   const hostPhone = useStoreSelector((state) => state.cache.units[walkIn.unitId]?.phone);
@@ -40,16 +41,6 @@ export function useWalkInActions(walkIn: OpenWalkIn): WalkInActions {
   async function admitVisitor(overrideNote?: string): Promise<void> {
     await admitWalkIn(runtime, walkIn, overrideNote);
     confirmAdmission(walkIn.visitorName);
-  }
-
-  function callPhone(phone: string): Promise<void> {
-    return runtime.device.links.callPhone(phone).catch(() =>
-      showMessage({
-        description: t('call.failedHint', { phone }),
-        title: t('call.failed'),
-        tone: 'warning',
-      }),
-    );
   }
 
   return {

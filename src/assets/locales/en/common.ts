@@ -28,6 +28,10 @@ export const common = {
     override: 'Guard override',
     pass: 'Pass',
   },
+  call: {
+    failed: "This phone can't make calls",
+    failedHint: 'Dial {{phoneNumber}} from another phone.',
+  },
   denialReasons: {
     already_used: 'Already used',
     expired: 'Expired',

@@ -11,8 +11,6 @@ export const panic = {
     unreached: 'Sent, but no supervisor was reached',
   },
   call: {
-    failed: "This phone can't place the call",
-    failedHint: 'Dial {{phoneNumber}} from another phone.',
     label: 'Call emergency contact',
   },
   control: {

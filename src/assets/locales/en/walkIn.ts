@@ -15,8 +15,6 @@ export const walkIn = {
     declinedHint: 'Do not admit this visitor.',
   },
   call: {
-    failed: "This phone can't make calls",
-    failedHint: "The host's number is {{phone}}.",
     noNumber: 'This unit has no phone number',
   },
   cancel: {

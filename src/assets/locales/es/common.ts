@@ -31,6 +31,10 @@ export const common: Translation<typeof english> = {
     override: 'Autorizada por el guardia',
     pass: 'Pase',
   },
+  call: {
+    failed: 'Este teléfono no puede hacer llamadas',
+    failedHint: 'Marca {{phoneNumber}} desde otro teléfono.',
+  },
   denialReasons: {
     already_used: 'Ya utilizado',
     expired: 'Vencido',

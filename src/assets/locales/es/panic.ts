@@ -14,8 +14,6 @@ export const panic: Translation<typeof english> = {
     unreached: 'Enviada, pero no llegó a ningún supervisor',
   },
   call: {
-    failed: 'Este teléfono no puede llamar',
-    failedHint: 'Marca {{phoneNumber}} desde otro teléfono.',
     label: 'Llamar al contacto de emergencia',
   },
   control: {

@@ -18,8 +18,6 @@ export const walkIn: Translation<typeof english> = {
     declinedHint: 'No admitas a este visitante.',
   },
   call: {
-    failed: 'Este teléfono no puede hacer llamadas',
-    failedHint: 'El número del anfitrión es {{phone}}.',
     noNumber: 'Esta unidad no tiene teléfono',
   },
   cancel: {
