@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { v4 as createUuid } from 'uuid';
 
@@ -48,7 +48,15 @@ export function useManualEntryActions(
     },
     startRequest() {
       releaseDraft();
-      navigation.replace('WalkIn', { walkInId: askHost(runtime, visitor) });
+      const walkInRoute = { name: 'WalkIn', params: { walkInId: askHost(runtime, visitor) } };
+      // Removes the scan that led here, so that every way of going back reaches the Dashboard.
+      navigation.dispatch((state) =>
+        CommonActions.reset({
+          ...state,
+          index: 1,
+          routes: [...state.routes.slice(0, 1), walkInRoute],
+        }),
+      );
     },
   };
 }

@@ -13,14 +13,12 @@ import { WalkInRequest } from './WalkInRequest';
 export function WalkInScreen({ navigation, route }: StackRouteProps<'WalkIn'>): ReactElement {
   const { t } = useTranslation('walkIn');
   const walkIn = useOpenWalkIn(route.params.walkInId);
-  // The screens below may show the scan that led here, which no longer applies.
-  const returnToDashboard = (): void => navigation.popTo('Tabs', { screen: 'Dashboard' });
 
   if (walkIn) {
-    return <WalkInRequest onBack={returnToDashboard} walkIn={walkIn} />;
+    return <WalkInRequest onBack={navigation.goBack} walkIn={walkIn} />;
   }
   return (
-    <StackScreen onBack={returnToDashboard} title={t('title')}>
+    <StackScreen onBack={navigation.goBack} title={t('title')}>
       <StateView
         action={{ label: t('title'), onPress: () => navigation.replace('ManualEntry') }}
         hint={t('closed.hint')}

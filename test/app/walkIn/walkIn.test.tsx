@@ -1,3 +1,6 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
 import { waitUntil } from '../../support';
 import {
   pressButton,
@@ -6,7 +9,11 @@ import {
   typeText,
   waitForOutboxEmpty,
 } from '../../support/phone';
-import { createGateFixture, expectBanner } from '../../support/phone/gateActions';
+import {
+  createGateFixture,
+  expectBanner,
+  scanFromDashboard,
+} from '../../support/phone/gateActions';
 import { admitPassHolder, renderSyncedApp } from '../../support/phone/visitActions';
 import {
   answerRequest,
@@ -17,6 +24,8 @@ import {
 
 const VISITOR_NAME = 'Daniel Okafor';
 
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
 let app;
 let fixture;
 
@@ -25,6 +34,11 @@ beforeEach(async () => {
   fixture = gate.fixture;
   app = await renderSyncedApp(gate.guard);
 });
+
+function pressHardwareBack() {
+  const [, handleBack] = addBackListener.mock.lastCall;
+  act(() => void handleBack());
+}
 
 describe('the form', () => {
   test('names each missing field', async () => {
@@ -178,6 +192,30 @@ describe('a request', () => {
     await pressButton(app, 'Call host');
 
     expect(app.phone.controls.links.calledNumbers).toEqual(['+12025550122']);
+  });
+
+  test("shows the host's number on a phone that cannot call", async () => {
+    await fixture.addUnit('D-22', { phone: '+12025550122' });
+    app.phone.controls.links.canCall = false;
+    await fillManualEntry(app, VISITOR_NAME, 'D-22');
+    await pressButton(app, 'Ask host');
+
+    await pressButton(app, 'Call host');
+
+    expect(await app.findByText('Dial +12025550122 from another phone.')).toBeOnTheScreen();
+  });
+
+  test("returns to the Dashboard, not to the scan, on Android's back button", async () => {
+    const { qrText } = await fixture.addExpiredPass();
+    await scanFromDashboard(app, qrText);
+    await expectBanner(app, 'red', 'Expired');
+    await pressButton(app, 'Manual Entry');
+    await pressButton(app, 'Ask host');
+    await app.findByRole('heading', { name: 'Awaiting host' });
+
+    pressHardwareBack();
+
+    expect(await app.findByRole('button', { name: /Awaiting host$/ })).toBeOnTheScreen();
   });
 
   test('is cancelled when the guard denies the visitor', async () => {
