@@ -35,6 +35,7 @@ export interface PassDecision {
   failureMessage?: string;
   form: UseFormReturn<PassFormValues>;
   needsPhoto: boolean;
+  needsWatchlistNote: boolean;
   watchlistMatches: WatchlistEntry[];
 }
 
@@ -65,8 +66,8 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
 
   // The server may know of a requirement before the cache does.
   const needsPhoto = isPhotoRequired(site, pass) || failure === 'photo_missing';
-  const needsNote = watchlistMatches.length > 0 || failure === 'watchlist_match';
-  const watchlistNote = needsNote ? noteText.trim() : undefined;
+  const needsWatchlistNote = watchlistMatches.length > 0 || failure === 'watchlist_match';
+  const watchlistNote = needsWatchlistNote ? noteText.trim() : undefined;
 
   function getDisabledReason(): string | undefined {
     if (needsPhoto && !photoKey) {
@@ -119,6 +120,7 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
     failureMessage: failure && t(`admission.${FAILURE_MESSAGE_KEYS[failure] ?? 'refused'}`),
     form,
     needsPhoto,
+    needsWatchlistNote,
     watchlistMatches,
   };
 }

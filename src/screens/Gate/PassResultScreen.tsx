@@ -52,6 +52,7 @@ export function PassResultScreen({
       {pass && <InsideNotice canAdmit={!isRed} newVisitId={scan.recordId} passId={pass.id} />}
       {pass && (
         <WatchlistWarning
+          isListed={decision.needsWatchlistNote}
           matches={decision.watchlistMatches}
           note={note.value}
           onChangeNote={isRed ? undefined : note.onChange}

@@ -1,6 +1,7 @@
 import { act, fireEvent } from '@testing-library/react-native';
 
 import { openPersistedStore, selectPass } from '@/store';
+import * as admissions from '@/sync/records/admitVisitor';
 import { HOUR_MS } from '@domain';
 
 import { waitUntil } from '../../support';
@@ -244,4 +245,20 @@ test('Deny logs the reason and the plate, and leaves the pass unused', async () 
     { movement: 'denied', plate: 'KLM-482', reason: 'no_identification' },
   ]);
   expect(await fixture.getRecord('passes', issuedPass.pass.id)).toMatchObject({ usesLeft: 1 });
+});
+
+test('Admit takes a note after a refusal for a watchlist entry that the phone lacks', async () => {
+  const app = await openGreenResult(await fixture.addPass());
+  // A real entry would reach the phone's listener before the refusal.
+  jest
+    .spyOn(admissions, 'admitVisitor')
+    .mockResolvedValueOnce({ outcome: 'rejected', problem: 'watchlist_match' });
+  await pressButton(app, 'Admit');
+
+  await typeText(app, 'Reason for admitting', 'Escorted by the host');
+  await pressButton(app, 'Admit');
+
+  expect(await waitUntil(() => fixture.getRecords('visits'))).toMatchObject([
+    { watchlistNote: 'Escorted by the host' },
+  ]);
 });

@@ -35,6 +35,7 @@ export const watchlist = {
   },
   title: 'Watchlist',
   warning: {
+    noDetails: "The details haven't reached this phone yet.",
     note: 'Reason for admitting',
     noteHint: 'Required. Your supervisor will be alerted.',
     noteRequired: 'Add a note to admit someone on the watchlist.',

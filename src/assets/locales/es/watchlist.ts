@@ -38,6 +38,7 @@ export const watchlist: Translation<typeof english> = {
   },
   title: 'Lista de vigilancia',
   warning: {
+    noDetails: 'Los detalles aún no han llegado a este teléfono.',
     note: 'Motivo para admitir',
     noteHint: 'Obligatorio. Se avisará a tu supervisor.',
     noteRequired: 'Añade una nota para admitir a alguien de la lista de vigilancia.',

@@ -14,7 +14,8 @@ import { AppText, Card, Icon } from '../../atoms';
 import { TextField } from '../../molecules';
 
 interface WatchlistWarningProps {
-  /** Nothing is rendered when it is empty. */
+  /** Defaults to whether there are `matches`. The server can know of one that the phone lacks. */
+  isListed?: boolean;
   matches: WatchlistEntry[];
   note?: string;
   /** Omit it where the visitor cannot be admitted: the note field is then hidden. */
@@ -23,12 +24,13 @@ interface WatchlistWarningProps {
 
 export function WatchlistWarning({
   matches,
+  isListed = matches.length > 0,
   note = '',
   onChangeNote,
 }: WatchlistWarningProps): ReactElement | null {
   const { t } = useTranslation(['watchlist', 'common']);
-  useScreenReaderMessage(matches.length > 0 ? t('warning.title') : undefined);
-  if (matches.length === 0) {
+  useScreenReaderMessage(isListed ? t('warning.title') : undefined);
+  if (!isListed) {
     return null;
   }
   const isNoteTooLong = note.trim().length > MAX_NOTE_LENGTH;
@@ -41,6 +43,7 @@ export function WatchlistWarning({
           {t('warning.title')}
         </AppText>
       </View>
+      {matches.length === 0 && <AppText>{t('warning.noDetails')}</AppText>}
       {matches.map(({ id, kind, reason, value }) => (
         <View accessible key={id}>
           <AppText variant="label">
