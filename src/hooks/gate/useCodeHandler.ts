@@ -52,6 +52,8 @@ export function useCodeHandler(purpose: StackRoutes['Scanner']['purpose']): Code
       return t(EXIT_PROBLEM_KEYS[lookup.problem]);
     }
     haptics.playVibration('success');
+    // The problem of an earlier code would cover this visitor's name.
+    showMessage(null);
     navigation.replace('Exit', { visitId: lookup.visit.id });
     return undefined;
   }

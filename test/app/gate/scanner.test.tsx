@@ -128,6 +128,19 @@ describe('scan to exit', () => {
     expect(app.phone.network.getRequests('validatePass')).toEqual([]);
   });
 
+  test("removes the previous code's problem when it opens a visit", async () => {
+    const issuedPass = await fixture.addPass();
+    await fixture.addVisit(guard, { issuedPass });
+    const app = await openExitScanner();
+    await scanCode(app, 'not a pass');
+    await app.findByText('No visit to close');
+
+    await scanCode(app, issuedPass.qrText);
+
+    await app.findByRole('button', { name: 'Confirm exit' });
+    expect(app.queryByText('No visit to close')).toBeNull();
+  });
+
   test('reports a short code without an open visit, and logs no denial', async () => {
     const { shortCode } = await fixture.addExpiredPass();
     const app = await openExitScanner();
