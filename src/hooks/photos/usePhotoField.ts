@@ -30,6 +30,20 @@ export function usePhotoField(value: PhotoFieldValue): PhotoFieldActions {
     latestValue.current = value;
   });
 
+  // The user may return from the settings with the permission granted.
+  useEffect(() => {
+    if (problem !== 'permission_denied') {
+      return;
+    }
+    const { appState, permissions } = runtime.device;
+    async function checkPermission(): Promise<void> {
+      if ((await permissions.getState('camera')) === 'granted') {
+        setProblem(null);
+      }
+    }
+    return appState.subscribe((visibility) => visibility === 'foreground' && checkPermission());
+  }, [problem, runtime]);
+
   const { handlePress: takePhoto, isRunning: isCapturing } = useExclusivePress(async () => {
     setProblem(null);
     const result = await capturePhoto(runtime);

@@ -105,6 +105,20 @@ describe('taking a photo', () => {
     expect(app.phone.controls.links.settingsOpenCount).toBe(1);
   });
 
+  test('removes the camera notice when the user returns with the permission', async () => {
+    const app = await openPassResult();
+    const { appState, permissions } = app.phone.controls;
+    permissions.states.camera = 'denied';
+    await pressButton(app, 'Add a photo');
+    await pressButton(app, 'Open Settings');
+
+    appState.setVisibility('background');
+    permissions.states.camera = 'granted';
+    appState.setVisibility('foreground');
+
+    await waitUntil(() => expect(app.queryByText('Camera access is off')).toBeNull());
+  });
+
   test('reports a photo that could not be stored', async () => {
     const app = await openPassResult();
     app.phone.controls.files.addFault({ kind: 'full', operation: 'write' });
