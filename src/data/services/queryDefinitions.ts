@@ -17,9 +17,10 @@ export interface QueryDefinition<Name extends CollectionName = CollectionName> {
 
 export type IncrementalCollectionName = 'passes' | 'units';
 
+export const CLOSED_INCIDENT_COUNT = 100;
+
 const DOWNLOAD_PAGE_SIZE = 1000;
 const LATEST_CHANGE_COUNT = 200;
-const CLOSED_INCIDENT_COUNT = 100;
 const HANDOVER_NOTE_COUNT = 5;
 
 function createSinceFilter(field: string, sinceMs: number): QueryFilter {

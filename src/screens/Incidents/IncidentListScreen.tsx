@@ -12,7 +12,9 @@ import { StyleSheet } from 'react-native';
 import type { TabRouteProps } from '@/navigation/routes';
 import type { Incident } from '@domain';
 
+import { spacing } from '@/assets/theme';
 import {
+  AppText,
   Button,
   FLOATING_BUTTON_CLEARANCE,
   IconDisc,
@@ -90,6 +92,13 @@ export function IncidentListScreen({ navigation }: TabRouteProps<'Incidents'>): 
             statusFilter={list.hasIncidents ? list.statusFilter : null}
           />
         }
+        ListFooterComponent={
+          list.closedLimit ? (
+            <AppText isCentered style={styles.footer} tone="secondary" variant="caption">
+              {t('list.closedLimit', { total: list.closedLimit })}
+            </AppText>
+          ) : null
+        }
         // Anchoring would keep a new first row out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderIncident}
@@ -99,5 +108,6 @@ export function IncidentListScreen({ navigation }: TabRouteProps<'Incidents'>): 
 }
 
 const styles = StyleSheet.create({
+  footer: { paddingTop: spacing.md },
   list: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

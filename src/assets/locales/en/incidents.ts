@@ -42,6 +42,7 @@ export const incidents = {
   },
   list: {
     all: 'All',
+    closedLimit: 'Only the {{total}} most recently closed incidents are listed.',
     emptyFilterHint: 'Every other incident is listed under All.',
     emptyFilters: {
       closed: 'No closed incidents',

@@ -46,6 +46,7 @@ export const incidents: Translation<typeof english> = {
   },
   list: {
     all: 'Todos',
+    closedLimit: 'Solo se muestran los últimos {{total}} incidentes cerrados.',
     emptyFilterHint: 'Los demás incidentes están en Todos.',
     emptyFilters: {
       closed: 'No hay incidentes cerrados',
