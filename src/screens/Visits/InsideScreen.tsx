@@ -7,7 +7,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { TabRouteProps } from '@/navigation/routes';
 import type { Visit } from '@domain';
@@ -100,7 +100,6 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
       <FlashList
         contentContainerStyle={styles.list}
         data={listedVisits}
-        keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         ListEmptyComponent={
@@ -113,6 +112,7 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
         }
         // Anchoring would keep a new first row, or the start of a cleared search, out of view.
         maintainVisibleContentPosition={{ disabled: true }}
+        onScrollBeginDrag={Keyboard.dismiss}
         ref={listRef}
         renderItem={renderVisit}
       />

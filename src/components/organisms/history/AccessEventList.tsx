@@ -3,7 +3,7 @@ import type { ReactElement, Ref } from 'react';
 
 import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import type { SendStateProps } from '@/components';
 import type { TimeFormatter } from '@/utils';
@@ -73,7 +73,6 @@ export function AccessEventList({
       contentContainerStyle={styles.content}
       data={items}
       getItemType={({ kind }) => kind}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       keyExtractor={({ key }) => key}
       ListFooterComponent={footer}
@@ -82,6 +81,7 @@ export function AccessEventList({
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
+      onScrollBeginDrag={Keyboard.dismiss}
       ref={ref}
       renderItem={renderItem}
       showsVerticalScrollIndicator={false}
