@@ -5,6 +5,7 @@ import type { Community, PassName, SeededCode } from '../../seed/types';
 
 import { CopyButton, Row, Section } from './parts';
 import { QrButton } from './QrButton';
+import { useHeldCode } from './useHeldCode';
 
 const PASS_ORDER: PassName[] = [
   'single',
@@ -27,6 +28,7 @@ interface CodesSectionProps {
 
 export function CodesSection({ community, phone }: CodesSectionProps): ReactElement {
   const isScannerActive = phone.device.scanner.isActive();
+  const holdCode = useHeldCode(phone.device.scanner);
 
   function renderScanButton({ description, qrText }: SeededCode): ReactElement {
     return (
@@ -34,7 +36,7 @@ export function CodesSection({ community, phone }: CodesSectionProps): ReactElem
         aria-label={`Scan: ${description}`}
         className="primary"
         disabled={!isScannerActive}
-        onClick={() => phone.device.scanner.emitCode(qrText)}
+        onClick={() => holdCode(qrText)}
       >
         Scan
       </button>

@@ -13,7 +13,7 @@ import type {
   PhoneSettings,
 } from '../../browser/types';
 
-import { ChoiceRow, Section } from './parts';
+import { ChoiceRow, Row, Section } from './parts';
 
 const BACKGROUND_MINUTES = 6;
 
@@ -42,6 +42,7 @@ export function PhoneSection({
   phone,
 }: PhoneSectionProps): ReactElement {
   const [settings, setSettings] = useState(() => phone.getSettings());
+  const { calledNumbers, settingsOpenCount } = phone.device.links;
 
   function updateSettings(changes: Partial<PhoneSettings>): void {
     phone.updateSettings(changes);
@@ -62,7 +63,7 @@ export function PhoneSection({
   }
 
   return (
-    <Section title="The phone">
+    <Section hint="Set Biometrics to Cancel to see the lock screen." title="The phone">
       <ChoiceRow
         label="Network"
         onChange={(value) => onAction({ isOffline: value, type: 'setOffline' })}
@@ -86,6 +87,10 @@ export function PhoneSection({
         </button>
         <button onClick={onRestart}>Restart the app</button>
       </div>
+      {calledNumbers.length > 0 && <Row detail={calledNumbers.at(-1)} label="Dialed" />}
+      {settingsOpenCount > 0 && (
+        <Row detail="change a permission above" label="Opened system settings" />
+      )}
     </Section>
   );
 }

@@ -71,12 +71,17 @@ function Workspace({ onAction, state }: WorkspaceProps): ReactElement {
 }
 
 export function PreviewPage(): ReactElement {
-  const { errorMessage, sendAction, state } = usePanelState();
+  const { errorMessage, isSending, sendAction, state } = usePanelState();
   return (
     <>
       {errorMessage && (
         <p className="error" role="alert">
           {errorMessage}
+        </p>
+      )}
+      {isSending && (
+        <p className="sending" role="status">
+          Sending…
         </p>
       )}
       {state && <Workspace onAction={sendAction} state={state} />}

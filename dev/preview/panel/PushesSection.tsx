@@ -42,7 +42,7 @@ export function PushesSection({ phone, state }: PushesSectionProps): ReactElemen
       hint={
         pushes.length === 0
           ? 'None yet. Admit a visitor, and the host gets one.'
-          : 'Sign in as a recipient to open one.'
+          : 'Sign in as the supervisor or admin to open theirs.'
       }
       title="Pushes sent"
     >

@@ -159,6 +159,16 @@ button.copy {
   text-align: center;
 }
 
+.sending {
+  position: fixed;
+  top: 20px;
+  right: 20px;
+  padding: 6px 14px;
+  border-radius: 8px;
+  background: var(--accent);
+  color: #fff;
+}
+
 [popover] {
   padding: 8px 8px 20px;
   border: 0;

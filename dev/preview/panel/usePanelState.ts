@@ -6,6 +6,8 @@ const POLL_INTERVAL_MS = 700;
 
 export interface PanelConnection {
   errorMessage: string | undefined;
+  /** True until the server has answered every action. A function's first call takes seconds. */
+  isSending: boolean;
   sendAction(action: PanelAction): void;
   state: PanelState | undefined;
 }
@@ -23,6 +25,7 @@ export function usePanelState(): PanelConnection {
   const [state, setState] = useState<PanelState>();
   const [pollError, setPollError] = useState<string>();
   const [actionError, setActionError] = useState<string>();
+  const [pendingCount, setPendingCount] = useState(0);
 
   const refreshState = useCallback(async () => {
     try {
@@ -41,12 +44,15 @@ export function usePanelState(): PanelConnection {
 
   function sendAction(action: PanelAction): void {
     setActionError(undefined);
-    requestApi('/api/action', {
+    setPendingCount((count) => count + 1);
+    void requestApi('/api/action', {
       body: JSON.stringify(action),
       headers: { 'Content-Type': 'application/json' },
       method: 'POST',
-    }).then(refreshState, (error: Error) => setActionError(error.message));
+    })
+      .then(refreshState, (error: Error) => setActionError(error.message))
+      .finally(() => setPendingCount((count) => count - 1));
   }
 
-  return { errorMessage: pollError ?? actionError, sendAction, state };
+  return { errorMessage: pollError ?? actionError, isSending: pendingCount > 0, sendAction, state };
 }
