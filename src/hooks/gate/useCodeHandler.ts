@@ -18,7 +18,7 @@ const EXIT_PROBLEM_KEYS = {
 } as const;
 
 interface CodeHandler {
-  /** Takes every camera frame, and acts once for each burst. */
+  /** Called for every camera frame; consecutive frames open one screen. */
   handleFrame(code: string): void;
   /** Resolves to a message when `code` opens no screen, and otherwise to undefined. */
   submitTypedCode(code: string): Promise<string | undefined>;

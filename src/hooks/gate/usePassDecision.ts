@@ -64,7 +64,7 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
   const visitorName = pass?.visitorName ?? '';
   const watchlistMatches = useWatchlistMatches({ plate, visitorName });
 
-  // The server may know of a requirement before the cache does.
+  // The server can report a requirement that is not cached yet.
   const needsPhoto = isPhotoRequired(site, pass) || failure === 'photo_missing';
   const needsWatchlistNote = watchlistMatches.length > 0 || failure === 'watchlist_match';
   const watchlistNote = needsWatchlistNote ? noteText.trim() : undefined;
@@ -81,7 +81,7 @@ export function usePassDecision(scan: Scan, pass: Pass | undefined): PassDecisio
   }
 
   function reportFailure(nextFailure: AdmissionFailure): void {
-    // A guard who left during Admit believes that the visitor was admitted.
+    // The screen's own error is not visible to a guard who left during Admit.
     if (!navigation.isFocused()) {
       showMessage({ description: visitorName, title: t('admission.notAdmitted'), tone: 'danger' });
     }

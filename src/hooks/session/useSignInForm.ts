@@ -16,7 +16,7 @@ export interface SignInForm {
   failure: SignInFailure | null;
   focusPassword(): void;
   isSubmitting: boolean;
-  submit(): void;
+  submitForm(): void;
 }
 
 /** While a session exists, the email is its user's and the form needs only the password field. */
@@ -47,6 +47,6 @@ export function useSignInForm(onSuccess?: () => void): SignInForm {
     failure,
     focusPassword: () => setFocus('password'),
     isSubmitting: isRunning,
-    submit: handlePress,
+    submitForm: handlePress,
   };
 }

@@ -19,14 +19,14 @@ export interface WalkInActions {
   /** Rejects when storage fails. */
   admitByOverride(overrideNote: string): Promise<void>;
   admitOnApproval(): Promise<void>;
-  askAgain(): void;
+  repeatRequest(): void;
   /** Absent when the unit has no phone number. */
   callHost?: () => Promise<void>;
   cancelRequest(): void;
   /** Rejects when storage fails. */
   denyEntry(denial: GuardDenial): Promise<void>;
   dismissDecline(): void;
-  leaveOpen(): void;
+  leaveScreen(): void;
   updateVisitor(changes: Pick<WalkInVisitor, 'photoKey' | 'watchlistNote'>): void;
 }
 
@@ -49,7 +49,7 @@ export function useWalkInActions(walkIn: OpenWalkIn): WalkInActions {
       admitVisitor().catch(() =>
         showMessage({ title: t('gate:admission.storageFailed'), tone: 'danger' }),
       ),
-    askAgain: () => askHostAgain(runtime, walkIn),
+    repeatRequest: () => askHostAgain(runtime, walkIn),
     callHost: hostPhone ? () => callPhone(hostPhone) : undefined,
     cancelRequest() {
       cancelWalkIn(runtime, walkIn);
@@ -66,7 +66,7 @@ export function useWalkInActions(walkIn: OpenWalkIn): WalkInActions {
       }
       returnToDashboard();
     },
-    leaveOpen: () => returnToDashboard(),
+    leaveScreen: () => returnToDashboard(),
     updateVisitor: (changes) => updateWalkIn(runtime, walkIn.id, changes),
   };
 }

@@ -14,20 +14,20 @@ export function RenewalSheet({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation('session');
   const showMessage = useFloatingMessage();
   const email = useStoreSelector((state) => state.session.user?.email ?? '');
-  const { control, failure, isSubmitting, submit } = useSignInForm(() => {
+  const { control, failure, isSubmitting, submitForm } = useSignInForm(() => {
     onClose();
     showMessage({ title: t('renewal.success'), tone: 'success' });
   });
 
   return (
     <BottomSheet
-      footer={<Button isBusy={isSubmitting} label={t('form.signIn')} onPress={submit} />}
+      footer={<Button isBusy={isSubmitting} label={t('form.signIn')} onPress={submitForm} />}
       isVisible
       onClose={onClose}
       title={t('renewal.title')}
     >
       <AppText tone="secondary">{t('renewal.hint', { email })}</AppText>
-      <PasswordField autoFocus control={control} onSubmit={submit} />
+      <PasswordField autoFocus control={control} onSubmit={submitForm} />
       {failure && <SignInFailureNotice failure={failure} />}
     </BottomSheet>
   );

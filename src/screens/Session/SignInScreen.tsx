@@ -13,7 +13,7 @@ import { SignInFailureNotice } from './SignInFailureNotice';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['session', 'common']);
-  const { control, failure, focusPassword, isSubmitting, submit } = useSignInForm();
+  const { control, failure, focusPassword, isSubmitting, submitForm } = useSignInForm();
   const isShort = useIsShortScreen();
 
   return (
@@ -37,9 +37,9 @@ export function SignInScreen(): ReactElement {
       </View>
       <Card style={!isShort && styles.regularCard}>
         <EmailField control={control} onSubmit={focusPassword} />
-        <PasswordField control={control} onSubmit={submit} />
+        <PasswordField control={control} onSubmit={submitForm} />
         {failure && <SignInFailureNotice failure={failure} />}
-        <Button isBusy={isSubmitting} label={t('form.signIn')} onPress={submit} />
+        <Button isBusy={isSubmitting} label={t('form.signIn')} onPress={submitForm} />
       </Card>
       <AppText isCentered tone="secondary" variant="subtitle">
         {t('signIn.footer')}

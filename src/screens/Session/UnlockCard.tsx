@@ -12,7 +12,7 @@ import { SignInFailureNotice } from './SignInFailureNotice';
 export function UnlockCard({ submitLabel }: { submitLabel: string }): ReactElement {
   const { t } = useTranslation('session');
   const biometrics = useBiometricUnlock();
-  const { control, failure, isSubmitting, submit } = useSignInForm();
+  const { control, failure, isSubmitting, submitForm } = useSignInForm();
 
   return (
     <Card>
@@ -27,12 +27,12 @@ export function UnlockCard({ submitLabel }: { submitLabel: string }): ReactEleme
       {biometrics.canUnlock && biometrics.hasFailed && !failure && (
         <Notice message={t('lock.biometricFailed')} tone="danger" />
       )}
-      <PasswordField control={control} onSubmit={submit} />
+      <PasswordField control={control} onSubmit={submitForm} />
       {failure && <SignInFailureNotice failure={failure} />}
       <Button
         isBusy={isSubmitting}
         label={submitLabel}
-        onPress={submit}
+        onPress={submitForm}
         variant={biometrics.canUnlock ? 'outline' : 'primary'}
       />
     </Card>

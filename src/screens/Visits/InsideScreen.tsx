@@ -40,7 +40,7 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
     ({ index, routeNames }) => routeNames[index] === 'Inside',
   );
 
-  // The search for one visitor must not hide the next one, but it survives Back from Exit.
+  // The search for one visitor must not hide the next one, but it persists after Back from Exit.
   useEffect(() => clearFilters(), [clearFilters, isSelectedTab]);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });

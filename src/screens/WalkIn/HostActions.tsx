@@ -38,7 +38,7 @@ export function HostActions({ actions, state }: HostActionsProps): ReactElement 
             {...buttonProps}
             icon={RotateCw}
             label={t('actions.askAgain')}
-            onPress={actions.askAgain}
+            onPress={actions.repeatRequest}
           />
         )}
         {(state === 'awaiting' || state === 'sending') && (
@@ -46,7 +46,7 @@ export function HostActions({ actions, state }: HostActionsProps): ReactElement 
             {...buttonProps}
             icon={Users}
             label={t('actions.nextVisitor')}
-            onPress={actions.leaveOpen}
+            onPress={actions.leaveScreen}
           />
         )}
       </ButtonRow>

@@ -118,7 +118,7 @@ describe('the form', () => {
 });
 
 describe('a request', () => {
-  test('enables Admit on approval and does not admit by itself', async () => {
+  test('enables Admit on approval and does not admit automatically', async () => {
     await askHostFor(app, VISITOR_NAME);
     expect(app.queryByRole('button', { name: 'Admit' })).toBeNull();
 
@@ -129,7 +129,7 @@ describe('a request', () => {
     expect(await fixture.getRecords('visits')).toEqual([]);
   });
 
-  test('waits on the Dashboard while the guard serves the next car', async () => {
+  test('stays open on the Dashboard during another admission', async () => {
     const { qrText } = await fixture.addPass();
     await askHostFor(app, VISITOR_NAME);
     await pressButton(app, 'Next visitor');

@@ -14,7 +14,7 @@ import { AppText, Card, Icon } from '../../atoms';
 import { TextField } from '../../molecules';
 
 interface WatchlistWarningProps {
-  /** Defaults to whether there are `matches`. The server can know of one that the phone lacks. */
+  /** Defaults to whether there are `matches`. The server can report a match that is not cached. */
   isListed?: boolean;
   matches: WatchlistEntry[];
   note?: string;
