@@ -19,7 +19,6 @@ export interface WalkInActions {
   /** Rejects when storage fails. */
   admitByOverride(overrideNote: string): Promise<void>;
   admitOnApproval(): Promise<void>;
-  repeatRequest(): void;
   /** Absent when the unit has no phone number. */
   callHost?: () => Promise<void>;
   cancelRequest(): void;
@@ -27,6 +26,7 @@ export interface WalkInActions {
   denyEntry(denial: GuardDenial): Promise<void>;
   dismissDecline(): void;
   leaveScreen(): void;
+  repeatRequest(): void;
   updateVisitor(changes: Pick<WalkInVisitor, 'photoKey' | 'watchlistNote'>): void;
 }
 
@@ -49,7 +49,6 @@ export function useWalkInActions(walkIn: OpenWalkIn): WalkInActions {
       admitVisitor().catch(() =>
         showMessage({ title: t('gate:admission.storageFailed'), tone: 'danger' }),
       ),
-    repeatRequest: () => askHostAgain(runtime, walkIn),
     callHost: hostPhone ? () => callPhone(hostPhone) : undefined,
     cancelRequest() {
       cancelWalkIn(runtime, walkIn);
@@ -67,6 +66,7 @@ export function useWalkInActions(walkIn: OpenWalkIn): WalkInActions {
       returnToDashboard();
     },
     leaveScreen: () => returnToDashboard(),
+    repeatRequest: () => askHostAgain(runtime, walkIn),
     updateVisitor: (changes) => updateWalkIn(runtime, walkIn.id, changes),
   };
 }
