@@ -15,7 +15,7 @@ import { AppText, Button, FadeIn, IconDisc } from '../atoms';
 interface StateViewProps {
   action?: ActionProps;
   hint?: string;
-  icon: IconComponent;
+  icon?: IconComponent;
   title: string;
   tone?: Tone;
 }
@@ -31,7 +31,7 @@ export function StateView({
   const isLargeText = useIsLargeText();
   return (
     <FadeIn style={[styles.state, isLargeText && styles.compactState]}>
-      <IconDisc icon={icon} size={isLargeText ? 64 : 96} tone={tone} />
+      {icon && <IconDisc icon={icon} size={isLargeText ? 64 : 96} tone={tone} />}
       <View style={styles.text}>
         <AppText isCentered role="heading" variant="header">
           {title}

@@ -12,7 +12,7 @@ import { StyleSheet } from 'react-native';
 import type { TabRouteProps } from '@/navigation/routes';
 import type { Incident } from '@domain';
 
-import { spacing } from '@/assets/theme';
+import { maxFontScales, spacing } from '@/assets/theme';
 import {
   AppText,
   Button,
@@ -61,7 +61,15 @@ export function IncidentListScreen({ navigation }: TabRouteProps<'Incidents'>): 
 
   return (
     <TabScreen
-      headerAction={<Button icon={Plus} label={t('list.new')} onPress={openForm} size="compact" />}
+      headerAction={
+        <Button
+          icon={Plus}
+          label={t('list.new')}
+          maxFontScale={maxFontScales.header}
+          onPress={openForm}
+          size="compact"
+        />
+      }
       isScrollable={false}
       title={t('list.title')}
     >

@@ -12,6 +12,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import type { TabRouteProps } from '@/navigation/routes';
 import type { Visit } from '@domain';
 
+import { maxFontScales } from '@/assets/theme';
 import {
   Button,
   Chip,
@@ -70,6 +71,7 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
         <Button
           icon={ScanLine}
           label={t('inside.scanToExit')}
+          maxFontScale={maxFontScales.header}
           onPress={() => navigation.navigate('Scanner', { purpose: 'exit' })}
           size="compact"
           variant="outline"

@@ -5,6 +5,7 @@ import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
 
 import { StateView } from '@/components';
+import { useIsLargeText } from '@/utils';
 
 export type CameraProblem = 'denied' | 'error' | 'requestable';
 
@@ -27,12 +28,14 @@ const PROBLEM_VIEWS = {
 
 export function CameraProblemView({ onAction, problem }: CameraProblemViewProps): ReactElement {
   const { t } = useTranslation(['gate', 'common']);
+  const isLargeText = useIsLargeText();
   const { action, icon, text, tone } = PROBLEM_VIEWS[problem];
   return (
     <StateView
       action={{ label: t(action), onPress: onAction }}
       hint={t(`camera.${text}Hint`)}
-      icon={icon}
+      // The code form takes half of the screen, and the action must stay in view.
+      icon={isLargeText ? undefined : icon}
       title={t(`camera.${text}Title`)}
       tone={tone}
     />
