@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import type { AccessEvent } from '@domain';
 
-import { DAY_MS, MINUTE_MS } from '@domain';
+import { DAY_MS, formatPhotoKey, MINUTE_MS } from '@domain';
 
 import type { ScenarioContext, Scenarios } from '../types';
 
 import { getReference } from '../../../functions/src/records';
-import { goBack, openTab, pressRow } from '../steps';
+import { captureWithText, goBack, openTab, pressRow, signInAndSync } from '../steps';
 
 async function addEvent(
   { admin, community }: ScenarioContext,
@@ -104,6 +104,25 @@ export const scenarios: Scenarios = {
       await phone.setOffline(true);
       await page.getByText(t('history:list.offlineMessage')).waitFor();
       await captureScreen('offline');
+    },
+  },
+  photo: {
+    async runSteps(context) {
+      const { community, page, phone, t } = context;
+      const { userId } = community.logins.secondGuard;
+      const photoKey = formatPhotoKey({ photoId: randomUUID(), siteId: community.site.id, userId });
+      await addEvent(context, { photoKey });
+      await signInAndSync(context);
+      await openTab(context, 'history');
+      const releaseRequest = phone.network.addRule({
+        action: { kind: 'hold' },
+        target: 'createPhotoDownloadUrl',
+      });
+      await pressRow(context, 'Daniel Okafor');
+      await page.getByLabel(t('photos:states.loading')).first().scrollIntoViewIfNeeded();
+      await context.captureScreen('loading');
+      releaseRequest();
+      await captureWithText(context, 'not-uploaded', t('photos:states.not_uploaded.short'));
     },
   },
 };

@@ -1,38 +1,8 @@
-import type { ScenarioContext, Scenarios } from '../types';
+import type { Scenarios } from '../types';
 
 import { findRecords, getCollection } from '../../../functions/src/records';
-import {
-  captureWithText,
-  goBack,
-  openTab,
-  pressButton,
-  pressRow,
-  signInAndSync,
-  waitForMessageToHide,
-  waitForText,
-} from '../steps';
-
-const LONG_TITLE =
-  'Delivery truck reversed into the barrier at the north service entrance and left before anybody could take down its plate';
-
-function selectRadio({ page }: ScenarioContext, name: string): Promise<void> {
-  return page.getByRole('radio', { exact: true, name }).click();
-}
-
-async function fillForm(context: ScenarioContext): Promise<void> {
-  const { page, t } = context;
-  await page.getByRole('textbox', { name: t('incidents:form.title') }).fill(LONG_TITLE);
-  await selectRadio(context, t('incidentCategories.damage'));
-  await selectRadio(context, t('incidentSeverities.high'));
-  await page
-    .getByRole('textbox', { name: t('incidents:form.description') })
-    .fill('The arm is bent and no longer lifts. White truck, no company name.');
-  await pressButton(context, t('photos:field.add'));
-  await pressButton(context, t('photos:field.add'));
-  await page
-    .getByRole('button', { name: t('photos:field.removeNumbered', { number: 2 }) })
-    .waitFor();
-}
+import { fillIncidentForm, LONG_TITLE, saveIncidentForm, selectRadio } from '../incidentSteps';
+import { captureWithText, goBack, openTab, pressButton, pressRow, signInAndSync } from '../steps';
 
 export const scenarios: Scenarios = {
   empty: {
@@ -52,46 +22,6 @@ export const scenarios: Scenarios = {
     },
     seedOptions: { isEmpty: true },
   },
-  failures: {
-    async runSteps(context) {
-      const { phone, t } = context;
-      await signInAndSync(context);
-      await openTab(context, 'incidents');
-      await phone.controlDevice(({ location }) => void (location.result = 'hang'));
-      await pressButton(context, t('incidents:list.new'));
-      await captureWithText(context, 'locating', t('incidents:location.locating.hint'));
-      await goBack(context);
-      await phone.controlDevice(({ location }) => void (location.result = null));
-      await pressButton(context, t('incidents:list.new'));
-      await captureWithText(context, 'no-gps', t('incidents:location.no_fix.hint'));
-
-      await fillForm(context);
-      await phone.controlDevice(
-        ({ storage }) => void storage.addFault({ kind: 'full', operation: 'write' }),
-      );
-      await pressButton(context, t('incidents:form.save'));
-      await captureWithText(context, 'storage', t('incidents:form.storageFailedTitle'));
-    },
-  },
-  refused: {
-    async runSteps(context) {
-      const { captureScreen, phone, t } = context;
-      await signInAndSync(context);
-      await openTab(context, 'incidents');
-      await pressButton(context, t('incidents:list.new'));
-      await fillForm(context);
-      phone.network.addRule({
-        action: { code: 'invalid-argument', kind: 'error' },
-        target: 'commit',
-      });
-      await pressButton(context, t('incidents:form.save'));
-      await waitForMessageToHide(context, t('incidents:form.saved'));
-      await waitForText(context, t('incidents:upload.failed.label'));
-      await captureScreen('list');
-      await pressRow(context, LONG_TITLE);
-      await captureWithText(context, 'detail', t('incidents:upload.review'));
-    },
-  },
   report: {
     async runSteps(context) {
       const { page, phone, t } = context;
@@ -99,7 +29,7 @@ export const scenarios: Scenarios = {
       await openTab(context, 'incidents');
       await phone.setOffline(true);
       await pressButton(context, t('incidents:list.new'));
-      await fillForm(context);
+      await fillIncidentForm(context);
       await captureWithText(context, 'filled', t('incidents:draft.discard'));
       await goBack(context);
       await captureWithText(context, 'list-with-draft', t('incidents:draft.continue'));
@@ -108,8 +38,7 @@ export const scenarios: Scenarios = {
       await pressButton(context, t('incidents:draft.discard'));
       await captureWithText(context, 'discard', t('incidents:draft.discardTitle'));
       await pressButton(context, t('incidents:draft.keep'));
-      await pressButton(context, t('incidents:form.save'));
-      await waitForMessageToHide(context, t('incidents:form.saved'));
+      await saveIncidentForm(context);
       await captureWithText(context, 'list-pending', t('incidents:list.offline'));
       await page.getByRole('button', { name: LONG_TITLE }).last().click();
       await captureWithText(context, 'detail-pending', t('incidents:upload.pending.message'));

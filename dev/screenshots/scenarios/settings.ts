@@ -58,7 +58,6 @@ export const scenarios: Scenarios = {
       await signInAndSync(context, 'supervisor');
       await openTab(context, 'settings');
       await captureScreen('top');
-      await captureWithText(context, 'permissions', t('settings:permissions.hints.location'));
       await page.getByText(/^Gatelight \d/).scrollIntoViewIfNeeded();
       await captureScreen('bottom');
       await pressRow(context, t('settings:appearance.title'));

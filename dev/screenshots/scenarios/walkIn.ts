@@ -3,6 +3,7 @@ import type { ApprovalRequest } from '@domain';
 import type { ScenarioContext, Scenarios } from '../types';
 
 import { findRecords, getCollection, getReference } from '../../../functions/src/records';
+import { deleteSiteRecords } from '../../emulators/deleteSiteRecords';
 import {
   captureWithText,
   goBack,
@@ -55,6 +56,20 @@ async function answerRequest(
 }
 
 export const scenarios: Scenarios = {
+  empty: {
+    async runSteps(context) {
+      const { admin, community, t } = context;
+      await deleteSiteRecords(admin.firestore, community.site.id);
+      await signInAndSync(context);
+      await pressButton(context, t('dashboard:actions.manualEntry'));
+      await pressRow(context, t('walkIn:form.unit'));
+      await captureWithText(context, 'units', t('walkIn:units.emptyTitle'));
+      await pressButton(context, t('actions.close'));
+      await pressRow(context, t('expected:title'));
+      await captureWithText(context, 'expected', t('expected:emptyTitle'));
+    },
+    seedOptions: { isEmpty: true },
+  },
   form: {
     async runSteps(context) {
       const { captureScreen, community, page, t } = context;
@@ -79,6 +94,10 @@ export const scenarios: Scenarios = {
       await captureScreen('watchlist');
       await pressRow(context, t('expected:title'));
       await captureScreen('expected');
+      await context.phone.setOffline(true);
+      await page.getByRole('searchbox').fill(community.passes.used.visitorName);
+      await captureScreen('expected-offline');
+      await context.phone.setOffline(false);
       await page.getByRole('searchbox').fill('zzz');
       await captureScreen('expected-no-match');
       const { visitorName } = community.passes.photoRequired;
