@@ -26,3 +26,4 @@ export * from './StateView';
 export * from './Stepper';
 export * from './SwitchRow';
 export * from './TextField';
+export * from './VirtualList';

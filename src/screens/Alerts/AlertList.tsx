@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { AlertListItem } from '@/store/selectors/alertList';
 
 import { spacing } from '@/assets/theme';
-import { SectionTitle } from '@/components';
+import { SectionTitle, VirtualList } from '@/components';
 import { AlertIncidentRow, SupervisorAlertRow } from '@/components/organisms/alerts';
 import { useNowMs, useTimeFormatter } from '@/hooks/app';
 import { MINUTE_MS } from '@domain';
@@ -19,9 +18,6 @@ interface AlertListProps {
   onOpenIncident: (incidentId: string) => void;
   onOpenSupervisorAlert: (alertId: string) => void;
 }
-
-// A new panic alert must appear at the top, not above the scroll position.
-const NO_SCROLL_ANCHORING = { disabled: true };
 
 export function AlertList({
   items,
@@ -72,12 +68,11 @@ export function AlertList({
   }
 
   return (
-    <FlashList
+    <VirtualList
       contentContainerStyle={styles.content}
       data={items}
       getItemType={({ type }) => type}
       keyExtractor={({ key }) => key}
-      maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       renderItem={renderItem}
     />
   );

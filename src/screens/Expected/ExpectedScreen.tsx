@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,7 +11,14 @@ import type { StackRouteProps } from '@/navigation/routes';
 import type { Pass } from '@domain';
 
 import { spacing } from '@/assets/theme';
-import { IconLine, ListSkeleton, SearchField, StackScreen, StateView } from '@/components';
+import {
+  IconLine,
+  ListSkeleton,
+  SearchField,
+  StackScreen,
+  StateView,
+  VirtualList,
+} from '@/components';
 import { ExpectedPassRow } from '@/components/organisms/walkIn';
 import { useNowMs, useTimeFormatter } from '@/hooks/app';
 import { useExpectedPasses } from '@/hooks/expected';
@@ -60,14 +66,13 @@ export function ExpectedScreen({ navigation }: StackRouteProps<'Expected'>): Rea
           tone="warning"
         />
       )}
-      <FlashList
+      <VirtualList
         contentContainerStyle={styles.list}
         data={passes}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ id }) => id}
         ListEmptyComponent={renderEmptyState()}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ index, item }) => (
           <ExpectedPassRow
             isFirst={index === 0}

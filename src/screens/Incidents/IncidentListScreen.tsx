@@ -1,7 +1,6 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import Plus from 'lucide-react-native/icons/plus';
@@ -21,6 +20,7 @@ import {
   IconLine,
   ListRow,
   TabScreen,
+  VirtualList,
 } from '@/components';
 import {
   IncidentFilterChips,
@@ -86,7 +86,7 @@ export function IncidentListScreen({ navigation }: TabRouteProps<'Incidents'>): 
           title={t('draft.continue')}
         />
       )}
-      <FlashList
+      <VirtualList
         contentContainerStyle={styles.list}
         data={list.incidents}
         // Each filter starts at the top.
@@ -107,8 +107,6 @@ export function IncidentListScreen({ navigation }: TabRouteProps<'Incidents'>): 
             </AppText>
           ) : null
         }
-        // Anchoring would keep a new first row out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderIncident}
       />
     </TabScreen>

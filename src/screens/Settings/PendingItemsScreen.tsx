@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -19,6 +18,7 @@ import {
   StackScreen,
   StateView,
   useFloatingMessage,
+  VirtualList,
 } from '@/components';
 import { PendingActionCard } from '@/components/organisms/settings';
 import { useNowMs, useRuntime, useStoreSelector, useTimeFormatter } from '@/hooks/app';
@@ -73,12 +73,11 @@ export function PendingItemsScreen({ navigation }: StackRouteProps<'PendingItems
           tone="success"
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={actions}
           keyExtractor={({ actionId }) => actionId}
           ListHeaderComponent={isOffline ? offlineNotice : null}
           ListHeaderComponentStyle={styles.header}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item: { createdAt, ...action } }) => (
             <PendingActionCard
               {...action}

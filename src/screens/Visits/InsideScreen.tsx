@@ -2,7 +2,6 @@ import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
 import { useNavigationState } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useCallback, useEffect, useRef } from 'react';
@@ -21,6 +20,7 @@ import {
   Notice,
   SearchField,
   TabScreen,
+  VirtualList,
 } from '@/components';
 import { InsideEmptyState, VisitRow } from '@/components/organisms/visits';
 import { useStoreSelector, useTimeFormatter } from '@/hooks/app';
@@ -99,7 +99,7 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
         </ChipRow>
       )}
       {!isLoaded && insideCount > 0 && <Notice message={t('inside.partialList')} tone="warning" />}
-      <FlashList
+      <VirtualList
         contentContainerStyle={styles.list}
         data={listedVisits}
         keyboardShouldPersistTaps="handled"
@@ -112,8 +112,6 @@ export function InsideScreen({ navigation }: TabRouteProps<'Inside'>): ReactElem
             onClearFilters={clearFilters}
           />
         }
-        // Anchoring would keep a new first row, or the start of a cleared search, out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         onScrollBeginDrag={Keyboard.dismiss}
         ref={listRef}
         renderItem={renderVisit}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
 import House from 'lucide-react-native/icons/house';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -8,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Unit } from '@domain';
 
-import { NotDownloadedView, SearchField, StateView } from '@/components';
+import { NotDownloadedView, SearchField, StateView, VirtualList } from '@/components';
 import { UnitRow } from '@/components/organisms/walkIn';
 import { useUnitSearch } from '@/hooks/walkIn';
 
@@ -39,12 +38,11 @@ export function UnitSearch({ onSelect }: { onSelect: (unit: Unit) => void }): Re
   return (
     <>
       <SearchField autoFocus onChangeText={setQuery} placeholder={t('search')} value={query} />
-      <FlashList
+      <VirtualList
         data={results}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ unit }) => unit.id}
         ListEmptyComponent={renderEmptyState()}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ index, item }) => (
           <UnitRow
             isFirst={index === 0}

@@ -1,7 +1,6 @@
 import type { ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +10,7 @@ import type { StackRouteProps } from '@/navigation/routes';
 import type { WatchlistEntry } from '@domain';
 
 import { spacing } from '@/assets/theme';
-import { ActionBar, Button, StackScreen } from '@/components';
+import { ActionBar, Button, StackScreen, VirtualList } from '@/components';
 import {
   WatchlistEmptyState,
   WatchlistOfflineNotice,
@@ -58,13 +57,11 @@ export function WatchlistScreen({ navigation }: StackRouteProps<'Watchlist'>): R
       title={t('title')}
     >
       {isOffline && isLoaded && <WatchlistOfflineNotice />}
-      <FlashList
+      <VirtualList
         contentContainerStyle={styles.list}
         data={entries}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={<WatchlistEmptyState isLoaded={isLoaded} isOffline={isOffline} />}
-        // Anchoring would keep a new first row out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={renderEntry}
       />
       {isAdding && <AddEntrySheet isOffline={isOffline} onClose={() => setIsAdding(false)} />}

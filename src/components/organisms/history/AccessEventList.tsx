@@ -1,7 +1,6 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
-import { FlashList } from '@shopify/flash-list';
 import { useMemo } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
@@ -10,7 +9,7 @@ import type { TimeFormatter } from '@/utils';
 import type { AccessEvent } from '@domain';
 
 import { spacing } from '@/assets/theme';
-import { FLOATING_BUTTON_CLEARANCE, SectionTitle } from '@/components';
+import { FLOATING_BUTTON_CLEARANCE, SectionTitle, VirtualList } from '@/components';
 
 import type { HistoryListItem } from './groupEventsByDay';
 
@@ -69,7 +68,7 @@ export function AccessEventList({
     );
 
   return (
-    <FlashList
+    <VirtualList
       contentContainerStyle={styles.content}
       data={items}
       getItemType={({ kind }) => kind}
@@ -77,8 +76,6 @@ export function AccessEventList({
       keyExtractor={({ key }) => key}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.footer}
-      // Anchoring would leave a new event, or the first result of a search, above the viewport.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={onEndReached}
       onEndReachedThreshold={1}
       onScrollBeginDrag={Keyboard.dismiss}
