@@ -1,3 +1,4 @@
+const { version: runtimeVersion } = require('@babel/runtime/package.json');
 const dotenv = require('dotenv');
 const { readFileSync } = require('node:fs');
 
@@ -10,5 +11,6 @@ module.exports = {
     ['transform-inline-environment-variables', { include: variableNames }],
     'react-native-worklets/plugin',
   ],
-  presets: ['module:@react-native/babel-preset'],
+  // With the version, Babel imports its newer helpers instead of copying them into each module.
+  presets: [['module:@react-native/babel-preset', { enableBabelRuntime: runtimeVersion }]],
 };
