@@ -55,14 +55,14 @@ export function ActionTiles({ isCompact, onPress }: ActionTilesProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  compact: { gap: spacing.xs, paddingVertical: 10 },
+  compact: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: 10 },
   label: { flexGrow: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: spacing.md },
   tile: {
     alignItems: 'center',
     flex: 1,
     gap: spacing.sm,
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     paddingVertical: 14,
   },
 });

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   compactCard: { alignItems: 'flex-start', paddingBottom: 6, paddingTop: 4 },
   corner: { position: 'absolute', right: 10, top: 6 },
   skeleton: { height: typography.counter.lineHeight, justifyContent: 'center' },
-  text: { flex: 1 },
+  text: { alignSelf: 'flex-start', flex: 1 },
 });
