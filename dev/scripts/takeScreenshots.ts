@@ -11,6 +11,9 @@ import { getFeatureNames, loadFeature } from '../screenshots/features';
 import { VARIANTS } from '../screenshots/variants';
 import { reportFailure } from './reportFailure';
 
+// While a panic alert waits for its re-send, the emulator delays other triggers and its shutdown.
+const EMULATOR_ENVIRONMENT = { GATELIGHT_RESEND_DELAY_MS: '1000' };
+
 interface Options {
   jobs: string;
   reuseEmulators?: boolean;
@@ -54,7 +57,9 @@ async function takeScreenshots(selectors: string[], options: Options): Promise<v
     (selectors.length > 0 ? selectors : getFeatureNames()).map(loadFeature),
   );
   const variants = VARIANTS.filter(({ name }) => options.variant?.includes(name) ?? true);
-  const emulators = options.reuseEmulators ? undefined : await startEmulators();
+  const emulators = options.reuseEmulators
+    ? undefined
+    : await startEmulators({ environment: EMULATOR_ENVIRONMENT });
   try {
     await captureFeatures(features, variants, options.jobs);
   } finally {
