@@ -2,6 +2,9 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+/** How many of the newest closed incidents a phone lists. */
+export const CLOSED_INCIDENT_COUNT = 100;
+
 // firestore.rules repeats the limits that apply to client writes.
 export const MAX_CODE_LENGTH = 512;
 export const MAX_COMPANIONS = 20;

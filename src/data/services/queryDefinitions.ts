@@ -1,5 +1,7 @@
 import type { CollectionName } from '@domain';
 
+import { CLOSED_INCIDENT_COUNT } from '@domain';
+
 export interface QueryFilter {
   field: string;
   operator: '<' | '==' | '>=' | 'array-contains' | 'in';
@@ -16,8 +18,6 @@ export interface QueryDefinition<Name extends CollectionName = CollectionName> {
 }
 
 export type IncrementalCollectionName = 'passes' | 'units';
-
-export const CLOSED_INCIDENT_COUNT = 100;
 
 const DOWNLOAD_PAGE_SIZE = 1000;
 const LATEST_CHANGE_COUNT = 200;

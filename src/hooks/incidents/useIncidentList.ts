@@ -3,10 +3,10 @@ import { useMemo, useState } from 'react';
 import type { IncidentUploadState } from '@/store/selectors/incidents';
 import type { Incident, IncidentStatus } from '@domain';
 
-import { CLOSED_INCIDENT_COUNT } from '@/data/services/queryDefinitions';
 import { useStoreSelector } from '@/hooks/app';
 import { selectIncidents, selectIsOffline } from '@/store';
 import { selectIncidentUploadStates } from '@/store/selectors/incidents';
+import { CLOSED_INCIDENT_COUNT } from '@domain';
 
 interface IncidentList {
   /** Present when the closed incidents in `incidents` have reached the download limit. */
