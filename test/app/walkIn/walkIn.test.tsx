@@ -180,7 +180,9 @@ describe('a request', () => {
     await pressButton(app, 'Ask again');
 
     await app.findByRole('heading', { name: 'Awaiting host' });
-    expect(await fixture.getPushesTo(fixture.resident, 'approval_request')).toHaveLength(2);
+    await waitUntil(async () =>
+      expect(await fixture.getPushesTo(fixture.resident, 'approval_request')).toHaveLength(2),
+    );
   });
 
   test('offers a call when it reaches no resident', async () => {
