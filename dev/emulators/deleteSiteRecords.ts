@@ -19,6 +19,5 @@ export async function deleteSiteRecords(firestore: Firestore, siteId: string): P
   );
   const batch = firestore.batch();
   snapshots.flatMap(({ docs }) => docs).forEach(({ ref }) => batch.delete(ref));
-  // The emulator reports an error for a stored commit when a listener closes during it.
-  await batch.commit().catch(() => undefined);
+  await batch.commit();
 }

@@ -20,7 +20,8 @@ export function createFakePushSender(firestore: Firestore): PushSender {
       const deliveredUserIds = shouldThrow ? [] : userIds.filter((_, index) => !failures[index]);
       await firestore
         .collection('devPushes')
-        .add({ deliveredUserIds, payload, sentAt: new Date(), userIds });
+        .doc()
+        .set({ deliveredUserIds, payload, sentAt: new Date(), userIds });
       if (shouldThrow) {
         throw new Error(`simulated failure of a push to userIds ${userIds.join(', ')}`);
       }

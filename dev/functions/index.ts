@@ -5,6 +5,7 @@ import { PANIC_RESEND_DELAY_MS } from '@domain';
 
 import firebaseConfig from '../../firebase.dev.json';
 import { createFunctions } from '../../functions/src/createFunctions';
+import { COMMIT_RETRY_SETTINGS } from '../emulators/commitRetrySettings';
 import { createFakePhotoStorage } from './createFakePhotoStorage';
 import { createFakePushSender } from './createFakePushSender';
 import { servePhoto } from './servePhoto';
@@ -12,6 +13,7 @@ import { DEV_SIGNING_KEY } from './signingKey';
 
 const { projectId } = initializeApp().options;
 const { host, port } = firebaseConfig.emulators.functions;
+getFirestore().settings(COMMIT_RETRY_SETTINGS);
 
 module.exports = {
   ...createFunctions({
