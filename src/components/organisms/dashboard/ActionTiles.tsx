@@ -55,7 +55,7 @@ export function ActionTiles({ isCompact, onPress }: ActionTilesProps): ReactElem
 }
 
 const styles = StyleSheet.create({
-  compact: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: 10 },
+  compact: { gap: spacing.xs, paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   label: { flexGrow: 1, justifyContent: 'center' },
   row: { flexDirection: 'row', gap: spacing.md },
   tile: {

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 10,
   },
-  compactCard: { alignItems: 'flex-start', paddingBottom: 6, paddingTop: 4 },
+  compactCard: { alignItems: 'flex-start', paddingBottom: 5, paddingTop: 3 },
   corner: { position: 'absolute', right: 10, top: 6 },
   skeleton: { height: typography.counter.lineHeight, justifyContent: 'center' },
   text: { alignSelf: 'flex-start', flex: 1 },
