@@ -122,7 +122,7 @@ export function updateSiteRecord<StoredRecord extends { siteId: string }>(
 }
 
 /** Stores `record` unless its id exists. A replay from the same site gets the stored record. */
-export function createRecordOnce<StoredRecord extends { siteId: string }>(
+export function createRecordOnce<StoredRecord extends { createdAt: number; siteId: string }>(
   reference: DocumentReference<StoredRecord>,
   record: NoInfer<StoredRecord>,
 ): Promise<{ isCreated: boolean; record: StoredRecord }> {
@@ -133,7 +133,8 @@ export function createRecordOnce<StoredRecord extends { siteId: string }>(
       return { isCreated: true, record };
     }
     assertReplaySite(storedRecord, record.siteId, reference.id);
-    return { isCreated: false, record: storedRecord };
+    // The SDK retries a commit whose result is unknown, so the record may be that of this call.
+    return { isCreated: storedRecord.createdAt === record.createdAt, record: storedRecord };
   });
 }
 

@@ -1,5 +1,6 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { DAY_MS, fromDocumentData, toDocumentData } from '@domain';
@@ -18,6 +19,7 @@ interface TriggerLease {
   /** The field of the TTL policy in firestore.indexes.json. */
   deleteAt: number;
   expiresAt: number;
+  holderId: string;
 }
 
 /**
@@ -30,10 +32,11 @@ export async function runWithLease(
   operation: () => Promise<unknown>,
 ): Promise<void> {
   const reference = firestore.collection('triggerLeases').doc(leaseId);
-  let status = await acquireLease(reference);
+  const holderId = randomUUID();
+  let status = await acquireLease(reference, holderId);
   while (status === 'held') {
     await sleep(POLL_INTERVAL_MS);
-    status = await acquireLease(reference);
+    status = await acquireLease(reference, holderId);
   }
   if (status === 'acquired') {
     await operation();
@@ -41,19 +44,24 @@ export async function runWithLease(
   }
 }
 
-function acquireLease(reference: DocumentReference): Promise<'acquired' | 'completed' | 'held'> {
+function acquireLease(
+  reference: DocumentReference,
+  holderId: string,
+): Promise<'acquired' | 'completed' | 'held'> {
   return reference.firestore.runTransaction(async (transaction) => {
     const data = (await transaction.get(reference)).data();
     const lease = data && fromDocumentData<TriggerLease>(data);
     if (lease?.completedAt) {
       return 'completed';
     }
-    if (lease && lease.expiresAt > Date.now()) {
+    // The SDK retries a commit whose result is unknown, so the holder may be this call.
+    if (lease && lease.holderId !== holderId && lease.expiresAt > Date.now()) {
       return 'held';
     }
     const newLease: TriggerLease = {
       deleteAt: Date.now() + LEASE_RETENTION_MS,
       expiresAt: Date.now() + LEASE_DURATION_MS,
+      holderId,
     };
     transaction.set(reference, toDocumentData(newLease));
     return 'acquired';

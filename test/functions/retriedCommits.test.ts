@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+
+import { createRecordOnce } from '../../functions/src/records';
+import { runWithLease } from '../../functions/src/triggers/runWithLease';
+import { callAs, getAdminServices } from '../support';
+import { createStaffedSite } from './createStaffedSite';
+
+afterEach(() => jest.restoreAllMocks());
+
+/** Runs the next transaction twice, as the SDK does when the result of a stored commit is lost. */
+function repeatNextTransaction() {
+  const { firestore } = getAdminServices();
+  const runTransaction = firestore.runTransaction.bind(firestore);
+  return jest.spyOn(firestore, 'runTransaction').mockImplementationOnce(async (updateFunction) => {
+    await runTransaction(updateFunction);
+    return runTransaction(updateFunction);
+  });
+}
+
+test('issuePass returns a valid short code', async () => {
+  const site = await createStaffedSite();
+  repeatNextTransaction();
+
+  const { pass, shortCode } = await site.addPass();
+
+  const response = await callAs(site.guard, 'validatePass', { code: shortCode });
+  expect(response).toMatchObject({ pass: { id: pass.id } });
+});
+
+test('createRecordOnce reports that it created the record', async () => {
+  const reference = getAdminServices().firestore.collection('testRecords').doc();
+  repeatNextTransaction();
+
+  const { isCreated } = await createRecordOnce(reference, { createdAt: 1000, siteId: 'site-1' });
+
+  expect(isCreated).toBe(true);
+});
+
+test('runWithLease does not wait for its own lease', async () => {
+  const runTransaction = repeatNextTransaction();
+
+  await runWithLease(getAdminServices().firestore, randomUUID(), () => Promise.resolve());
+
+  expect(runTransaction).toHaveBeenCalledTimes(1);
+});
