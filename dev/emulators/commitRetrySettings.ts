@@ -1,24 +1,34 @@
 import type { Settings } from 'firebase-admin/firestore';
 
-const RETRY_POLICY = {
-  backoffMultiplier: 2,
-  initialBackoff: '0.05s',
-  maxAttempts: 4,
-  maxBackoff: '1s',
-  retryableStatusCodes: ['CANCELLED', 'UNKNOWN'],
-};
+import { GrpcStatus } from 'firebase-admin/firestore';
+
+const LISTENER_ERROR_CODES = [GrpcStatus.CANCELLED, GrpcStatus.UNKNOWN];
+
+interface GrpcCall {
+  callback?: (error: { code: GrpcStatus } | null, response: unknown) => void;
+  methodDefinition: { path: string };
+}
+
+/** The SDK retries both a batch and a transaction after ABORTED. */
+function reportCommitAsAborted(call: GrpcCall): GrpcCall {
+  if (!call.methodDefinition.path.endsWith('/Commit')) {
+    return call;
+  }
+  return {
+    ...call,
+    callback(error, response) {
+      if (error && LISTENER_ERROR_CODES.includes(error.code)) {
+        error.code = GrpcStatus.ABORTED;
+      }
+      call.callback?.(error, response);
+    },
+  };
+}
 
 /**
  * When one client closes a listener during another's commit, the Firestore emulator stores the
- * write and answers with that listener's error. With these settings, gRPC repeats the commit.
+ * write and answers with that listener's error. With these settings, the SDK repeats the write.
  */
 export const COMMIT_RETRY_SETTINGS: Settings = {
-  'grpc.service_config': JSON.stringify({
-    methodConfig: [
-      {
-        name: [{ method: 'Commit', service: 'google.firestore.v1.Firestore' }],
-        retryPolicy: RETRY_POLICY,
-      },
-    ],
-  }),
+  'grpc.callInvocationTransformer': reportCommitAsAborted,
 };

@@ -4,6 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import type { ProcessGroup } from './startProcessGroup';
 
+import firebaseConfig from '../../firebase.dev.json';
 import { buildFunctions } from '../../scripts/buildFunctions';
 import { EMULATOR_PROJECT_ID } from './config';
 import { startProcessGroup } from './startProcessGroup';
@@ -56,11 +57,29 @@ export async function startEmulators({
 
   try {
     await waitUntilReady(group);
+    const firestorePid = await getFirestorePid();
+    // The CLI waits for running functions. If it is killed first, it leaves that emulator running.
+    void group.exited.then((exitCode) => exitCode === null && stopProcess(firestorePid));
   } catch (error) {
     await group.stopProcesses();
     throw error;
   }
   return group;
+}
+
+async function getFirestorePid(): Promise<number> {
+  const { host, port } = firebaseConfig.emulators.hub;
+  const response = await fetch(`http://${host}:${port}/emulators`);
+  const emulators = (await response.json()) as { firestore: { pid: number } };
+  return emulators.firestore.pid;
+}
+
+function stopProcess(pid: number): void {
+  try {
+    process.kill(pid);
+  } catch {
+    // The process has already exited.
+  }
 }
 
 async function waitUntilReady({ child }: ProcessGroup): Promise<void> {
