@@ -1,3 +1,5 @@
+import { shortenName } from '@/utils/format';
+
 import type { Scenarios } from '../types';
 
 import {
@@ -33,7 +35,7 @@ export const scenarios: Scenarios = {
       await admitPass(context, longName.qrText);
       await waitForMessageToHide(
         context,
-        t('gate:admission.admitted', { name: longName.visitorName }),
+        t('gate:admission.admitted', { name: shortenName(longName.visitorName) }),
       );
       await pressButton(context, failedLabel);
       await captureScreen('list');

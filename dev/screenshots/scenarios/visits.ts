@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { shortenName } from '@/utils/format';
+
 import type { ScenarioContext, Scenarios } from '../types';
 
 import { findRecords, getCollection, getReference } from '../../../functions/src/records';
@@ -95,7 +97,10 @@ export const scenarios: Scenarios = {
       await signInAndSync(context);
       await phone.setOffline(true);
       await admitPass(context, qrText);
-      await waitForMessageToHide(context, t('gate:admission.admitted', { name: visitorName }));
+      await waitForMessageToHide(
+        context,
+        t('gate:admission.admitted', { name: shortenName(visitorName) }),
+      );
       await captureRecords('pending');
       const action = { code: 'invalid-argument', kind: 'error' } as const;
       phone.network.addRule({ action, target: 'admitVisit' });

@@ -7,6 +7,7 @@ import type { AppNavigation } from '@/navigation/routes';
 import { useFloatingMessage } from '@/components';
 import { useRuntime } from '@/hooks/app';
 import { selectIsOffline } from '@/store';
+import { shortenName } from '@/utils';
 
 interface EntryCompletion {
   confirmAdmission(visitorName: string): void;
@@ -32,7 +33,7 @@ export function useFinishEntry(): EntryCompletion {
   function confirmAdmission(visitorName: string): void {
     returnToDashboard({
       description: selectIsOffline(store.getState()) ? t('admission.admittedOffline') : undefined,
-      title: t('admission.admitted', { name: visitorName }),
+      title: t('admission.admitted', { name: shortenName(visitorName) }),
     });
   }
 

@@ -1,4 +1,4 @@
-import { formatCoordinates, formatNumber, getInitials } from '../format';
+import { formatCoordinates, formatNumber, getInitials, shortenName } from '../format';
 
 test.each([
   ['en', '12,840'],
@@ -20,4 +20,12 @@ test.each([
   ['', ''],
 ])('getInitials(%j) returns %j', (name, expected) => {
   expect(getInitials(name)).toBe(expected);
+});
+
+test.each([
+  ['a'.repeat(40), 'a'.repeat(40)],
+  [`${'a'.repeat(39)} Ruiz`, `${'a'.repeat(39)}…`],
+  [`${'a'.repeat(39)}🚚b`, `${'a'.repeat(39)}🚚…`],
+])('shortenName(%j) returns %j', (name, expected) => {
+  expect(shortenName(name)).toBe(expected);
 });
