@@ -15,7 +15,7 @@ export const dashboard: Translation<typeof english> = {
     exitsToday: 'Salidas hoy',
     supervisorAlerts: 'Alertas de supervisor',
     unavailable: 'No disponible sin conexión',
-    visitorsInside: 'Visitantes dentro',
+    visitorsInside: 'Visitas dentro',
   },
   noActivityHint: 'Aquí verás entradas y salidas.',
   noActivityTitle: 'Sin actividad reciente',
