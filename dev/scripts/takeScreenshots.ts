@@ -22,20 +22,16 @@ interface Options {
 
 async function captureFeatures(
   features: Feature[],
-  variants: Variant[],
+  variant: Variant,
   jobCount: string,
 ): Promise<void> {
   const preview = await startBrowserPreview();
   const admin = connectAdminSdk();
-  const jobs = variants.flatMap((variant) => features.map((feature) => ({ feature, variant })));
+  const featureQueue = [...features];
 
   async function runJobs(): Promise<void> {
-    for (let job = jobs.shift(); job; job = jobs.shift()) {
-      const { failures, sheetPaths } = await captureFeature(
-        { admin, preview },
-        job.feature,
-        job.variant,
-      );
+    for (let feature = featureQueue.shift(); feature; feature = featureQueue.shift()) {
+      const { failures, sheetPaths } = await captureFeature({ admin, preview }, feature, variant);
       sheetPaths.forEach((sheetPath) => console.log(sheetPath));
       for (const failure of failures) {
         console.error(failure);
@@ -57,13 +53,16 @@ async function takeScreenshots(selectors: string[], options: Options): Promise<v
     (selectors.length > 0 ? selectors : getFeatureNames()).map(loadFeature),
   );
   const variants = VARIANTS.filter(({ name }) => options.variant?.includes(name) ?? true);
-  const emulators = options.reuseEmulators
-    ? undefined
-    : await startEmulators({ environment: EMULATOR_ENVIRONMENT });
-  try {
-    await captureFeatures(features, variants, options.jobs);
-  } finally {
-    await emulators?.stopProcesses();
+  for (const variant of variants) {
+    // The Firestore emulator slows with every scenario, so each variant starts a new one.
+    const emulators = options.reuseEmulators
+      ? undefined
+      : await startEmulators({ environment: EMULATOR_ENVIRONMENT });
+    try {
+      await captureFeatures(features, variant, options.jobs);
+    } finally {
+      await emulators?.stopProcesses();
+    }
   }
 }
 
