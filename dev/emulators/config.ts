@@ -7,14 +7,17 @@ export interface ServicePorts {
   functions: number;
 }
 
-const { auth, firestore, functions } = firebaseConfig.emulators;
+const { auth, functions } = firebaseConfig.emulators;
+
+// Clients reach the Firestore emulator through dev/gateway.
+const FIRESTORE_GATEWAY_PORT = 8080;
 
 /** The `demo-` prefix keeps the Firebase CLI and SDKs from contacting a real project. */
 export const EMULATOR_PROJECT_ID = 'demo-gatelight';
 export const EMULATOR_HOST = auth.host;
 export const EMULATOR_PORTS: ServicePorts = {
   auth: auth.port,
-  firestore: firestore.port,
+  firestore: FIRESTORE_GATEWAY_PORT,
   functions: functions.port,
 };
 export const FUNCTIONS_BASE_URL = `http://${EMULATOR_HOST}:${functions.port}/${EMULATOR_PROJECT_ID}/us-central1`;
@@ -22,7 +25,7 @@ export const FUNCTIONS_BASE_URL = `http://${EMULATOR_HOST}:${functions.port}/${E
 /** The variables that direct the Admin SDK and the rules test library to the emulators. */
 export const EMULATOR_CLIENT_ENVIRONMENT = {
   FIREBASE_AUTH_EMULATOR_HOST: `${EMULATOR_HOST}:${auth.port}`,
-  FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${firestore.port}`,
+  FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${FIRESTORE_GATEWAY_PORT}`,
   GCLOUD_PROJECT: EMULATOR_PROJECT_ID,
   METADATA_SERVER_DETECTION: 'none',
 };

@@ -6,7 +6,6 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 
-import { COMMIT_RETRY_SETTINGS } from './commitRetrySettings';
 import { EMULATOR_CLIENT_ENVIRONMENT, EMULATOR_PROJECT_ID } from './config';
 
 export interface AdminConnection {
@@ -20,7 +19,6 @@ export function connectAdminSdk(): AdminConnection {
   Object.assign(process.env, EMULATOR_CLIENT_ENVIRONMENT);
   const app = initializeApp({ projectId: EMULATOR_PROJECT_ID }, randomUUID());
   const firestore = getFirestore(app);
-  firestore.settings(COMMIT_RETRY_SETTINGS);
 
   return {
     auth: getAuth(app),

@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { mkdir, open, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -60,11 +61,28 @@ export async function startEmulators({
     const firestorePid = await getFirestorePid();
     // The CLI waits for running functions. If it is killed first, it leaves that emulator running.
     void group.exited.then((exitCode) => exitCode === null && stopProcess(firestorePid));
+    await startGatewayProcess(group);
   } catch (error) {
     await group.stopProcesses();
     throw error;
   }
   return group;
+}
+
+/** The gateway stops with `emulators`. */
+async function startGatewayProcess(emulators: ProcessGroup): Promise<void> {
+  const gateway = startProcessGroup(process.execPath, ['--import=tsx', 'dev/gateway/index.ts'], {
+    cwd: PROJECT_DIRECTORY,
+    stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
+  });
+  void emulators.exited.then(gateway.stopProcesses);
+  const isReady = await Promise.race([
+    once(gateway.child, 'message').then(() => true),
+    gateway.exited.then(() => false),
+  ]);
+  if (!isReady) {
+    throw new Error(`The Firestore gateway exited with code ${gateway.child.exitCode}.`);
+  }
 }
 
 async function getFirestorePid(): Promise<number> {

@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
 import firebaseConfig from '../../firebase.dev.json';
+import { EMULATOR_PORTS } from './config';
 import { findBusyPort } from './findBusyPort';
 
 const REQUIRED_PROGRAMS = [
@@ -12,12 +13,16 @@ const REQUIRED_PROGRAMS = [
 export async function verifyPrerequisites(): Promise<void> {
   const { singleProjectMode, ui, ...emulators } = firebaseConfig.emulators;
   const ports = Object.values(emulators).map(({ port }) => port);
-  const busyPort = await findBusyPort([...ports, emulators.firestore.websocketPort]);
+  const busyPort = await findBusyPort([
+    ...ports,
+    emulators.firestore.websocketPort,
+    EMULATOR_PORTS.firestore,
+  ]);
   if (busyPort) {
     throw new Error(
       `Port ${busyPort} is in use. Stop the process that listens on it, such as another ` +
-        '`npm run dev`, or change the port in firebase.dev.json. To test against emulators ' +
-        'that are already running, use `npx jest`.',
+        '`npm run dev`, or change the port in firebase.dev.json or dev/emulators/config.ts. ' +
+        'To test against emulators that are already running, use `npx jest`.',
     );
   }
 

@@ -5,15 +5,17 @@ import { PANIC_RESEND_DELAY_MS } from '@domain';
 
 import firebaseConfig from '../../firebase.dev.json';
 import { createFunctions } from '../../functions/src/createFunctions';
-import { COMMIT_RETRY_SETTINGS } from '../emulators/commitRetrySettings';
+import { EMULATOR_CLIENT_ENVIRONMENT } from '../emulators/config';
 import { createFakePhotoStorage } from './createFakePhotoStorage';
 import { createFakePushSender } from './createFakePushSender';
 import { servePhoto } from './servePhoto';
 import { DEV_SIGNING_KEY } from './signingKey';
 
+// The Firebase CLI sets the emulator's own address, which bypasses the gateway.
+process.env.FIRESTORE_EMULATOR_HOST = EMULATOR_CLIENT_ENVIRONMENT.FIRESTORE_EMULATOR_HOST;
+
 const { projectId } = initializeApp().options;
 const { host, port } = firebaseConfig.emulators.functions;
-getFirestore().settings(COMMIT_RETRY_SETTINGS);
 
 module.exports = {
   ...createFunctions({

@@ -5,6 +5,7 @@ import { connect, constants } from 'node:http2';
 import type { ProxyRoute } from './types';
 
 import { EMULATOR_HOST } from '../emulators/config';
+import { relayGrpcResponse } from './relayGrpcResponse';
 
 /**
  * Faults reset the stream and keep the connection. The gRPC library of Firestore's Node build has
@@ -30,27 +31,13 @@ export function forwardGrpcStream(
 
   const session = connect(`http://${EMULATOR_HOST}:${upstreamPort}`).on('error', resetStream);
   const upstream = session.request(headers).on('error', resetStream);
-  let trailers: IncomingHttpHeaders = {};
 
   stream
     .on('data', (chunk: Buffer) => canRelay() && upstream.write(chunk))
     .once('end', () => canRelay() && upstream.end())
-    .once('wantTrailers', () => stream.sendTrailers(trailers))
     .once('close', () => {
       upstream.close(constants.NGHTTP2_CANCEL);
       session.close();
     });
-  upstream
-    .once('response', (responseHeaders) => {
-      // A gRPC error without messages carries its status in the headers and has no trailers.
-      const endStream = 'grpc-status' in responseHeaders;
-      if (canRelay()) {
-        stream.respond(responseHeaders, { endStream, waitForTrailers: !endStream });
-      }
-    })
-    .on('data', (chunk: Buffer) => canRelay() && stream.write(chunk))
-    .once('trailers', (responseTrailers: IncomingHttpHeaders) => {
-      trailers = responseTrailers;
-    })
-    .once('end', () => canRelay() && stream.end());
+  relayGrpcResponse(upstream, stream, canRelay);
 }

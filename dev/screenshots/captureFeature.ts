@@ -4,7 +4,6 @@ import { createI18n } from '@/assets/locales';
 
 import type { BrowserPreview } from '../browser/startBrowserPreview';
 import type { AdminConnection } from '../emulators/connectAdminSdk';
-import type { Community } from '../seed/types';
 import type { Feature } from './features';
 import type { Scenario } from './types';
 import type { Variant } from './variants';
@@ -20,12 +19,6 @@ export interface CaptureResult {
   /** One message per failed scenario or uncaught page error. */
   failures: string[];
   sheetPaths: string[];
-}
-
-/** Tries twice: the emulator can fail a write that coincides with another phone's closing. */
-function seedScenario(admin: AdminConnection, scenario: Scenario): Promise<Community> {
-  const options = { ...scenario.seedOptions, isUnique: true };
-  return seedCommunity(admin, options).catch(() => seedCommunity(admin, options));
 }
 
 /** Runs every scenario of `feature`. A failed one leaves a `FAILED` screenshot and stops no other. */
@@ -44,7 +37,7 @@ export async function captureFeature(
   }
 
   async function runScenario(scenarioName: string, scenario: Scenario): Promise<void> {
-    const community = await seedScenario(admin, scenario);
+    const community = await seedCommunity(admin, { ...scenario.seedOptions, isUnique: true });
     const otherUsers = createOtherUsers(community);
     // A cold function answers after the app's timeout, which the app shows as offline.
     await otherUsers.callFunction('guard', 'getServerTime', {});

@@ -6,16 +6,10 @@ import { startProcessGroup } from '../emulators/startProcessGroup';
 import { reportFailure } from './reportFailure';
 
 const RESULTS_FILE = path.join(PROJECT_DIRECTORY, 'build/test-results.json');
-const FIRESTORE_LOG_FILE = path.join(PROJECT_DIRECTORY, 'firestore-debug.log');
 const TEST_RESEND_DELAY_MS = 3000;
-
-// When one client closes its listener during another's commit, the Firestore emulator logs this and
-// answers UNKNOWN for a write that it has stored. Test files that run in parallel can cause it.
-const EMULATOR_RACE_TEXT = 'StreamTransportClosedException';
 
 interface TestFileResult {
   assertionResults: { status: string }[];
-  name: string;
   status: string;
 }
 
@@ -38,20 +32,6 @@ async function runJest(jestArguments: string[]): Promise<TestFileResult[]> {
     testResults: TestFileResult[];
   };
   return results.testResults;
-}
-
-/** Runs the failed files once more, one at a time, if the emulator reported its race. */
-async function rerunAfterEmulatorRace(results: TestFileResult[]): Promise<TestFileResult[]> {
-  const failedFiles = results.filter(({ status }) => status === 'failed').map(({ name }) => name);
-  if (
-    failedFiles.length === 0 ||
-    !(await readFile(FIRESTORE_LOG_FILE, 'utf8')).includes(EMULATOR_RACE_TEXT)
-  ) {
-    return results;
-  }
-  console.log(`The emulator logged ${EMULATOR_RACE_TEXT}. Running again: ${failedFiles.join(' ')}`);
-  const rerunResults = await runJest(['--runInBand', '--runTestsByPath', ...failedFiles]);
-  return [...results.filter(({ status }) => status !== 'failed'), ...rerunResults];
 }
 
 function printSummary(results: TestFileResult[]): void {
@@ -77,9 +57,7 @@ async function runTests(jestArguments: string[]): Promise<void> {
     },
   });
   try {
-    const results = await runJest(jestArguments);
-    // A selection, such as the soak run, reports every failure.
-    printSummary(jestArguments.length === 0 ? await rerunAfterEmulatorRace(results) : results);
+    printSummary(await runJest(jestArguments));
   } finally {
     await emulators.stopProcesses();
   }
