@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { handleAnswer } from '../../functions/src/callables/respondToApproval';
 import { createRecordOnce } from '../../functions/src/records';
 import { runWithLease } from '../../functions/src/triggers/runWithLease';
 import { callAs, getAdminServices } from '../support';
@@ -42,4 +43,40 @@ test('runWithLease does not wait for its own lease', async () => {
   await runWithLease(getAdminServices().firestore, randomUUID(), () => Promise.resolve());
 
   expect(runTransaction).toHaveBeenCalledTimes(1);
+});
+
+describe('a decline after an override', () => {
+  const send = jest.fn(async (userIds) => ({ deliveredUserIds: userIds }));
+  let alertProblems;
+  let response;
+
+  beforeAll(async () => {
+    const site = await createStaffedSite();
+    const requestId = randomUUID();
+    const entry = site.createWalkInEntry({ approvalRequestId: requestId });
+    const { companions, unitId, visitorName } = entry;
+    await callAs(site.guard, 'requestApproval', { companions, id: requestId, unitId, visitorName });
+    await site.recordEntry(entry);
+    const { firestore } = getAdminServices();
+    const account = { user: site.resident };
+    repeatNextTransaction();
+
+    response = await handleAnswer(
+      { account, firestore, nowMs: Date.now(), pushGateway: { send } },
+      { decision: 'declined', requestId },
+    );
+    alertProblems = await site.getAlertProblems(entry.id);
+  });
+
+  test('is accepted', () => {
+    expect(response).toEqual({ outcome: 'accepted' });
+  });
+
+  test('is pushed to the supervisors once', () => {
+    expect(send).toHaveBeenCalledTimes(1);
+  });
+
+  test('is listed once in the alert', () => {
+    expect(alertProblems).toEqual(['host_declined']);
+  });
 });

@@ -16,17 +16,22 @@ type Answer = Callables['respondToApproval']['request'];
 type Outcome = Callables['respondToApproval']['response']['outcome'];
 
 export const respondToApproval = defineAccountCallable<'respondToApproval'>({
-  async handleRequest(context, answer) {
-    const { alert, outcome } = await context.firestore.runTransaction((transaction) =>
-      commitAnswer(context, transaction, answer),
-    );
-    if (alert) {
-      await pushSupervisorAlert(context, alert);
-    }
-    return { outcome };
-  },
+  handleRequest: handleAnswer,
   schema: z.strictObject({ decision: z.enum(['approved', 'declined']), requestId: idSchema }),
 });
+
+export async function handleAnswer(
+  context: AccountContext,
+  answer: Answer,
+): Promise<{ outcome: Outcome }> {
+  const { alert, outcome } = await context.firestore.runTransaction((transaction) =>
+    commitAnswer(context, transaction, answer),
+  );
+  if (alert) {
+    await pushSupervisorAlert(context, alert);
+  }
+  return { outcome };
+}
 
 async function commitAnswer(
   context: AccountContext,
@@ -41,7 +46,10 @@ async function commitAnswer(
   if (!request || !unit?.residentUserIds.includes(userId)) {
     throw createAccessError('wrong_role', `user ${userId} is not a host of request ${requestId}`);
   }
-  const outcome = getOutcome(request, nowMs);
+  // The SDK retries a commit whose result is unknown, so the answer may be that of this call.
+  const isOwnAnswer =
+    request.state === decision && request.respondedBy === userId && request.respondedAt === nowMs;
+  const outcome = isOwnAnswer ? 'accepted' : getOutcome(request, nowMs);
   if (outcome !== 'accepted') {
     return { outcome };
   }
@@ -76,8 +84,8 @@ async function raiseDeclineAlert(
     getRecord(getReference(firestore, 'visits', visitId), transaction),
     findRecord(reference, transaction),
   ]);
-  const problems = existingAlert?.problems ?? [];
-  const alert = createSupervisorAlert(visit, [...problems, 'host_declined'], nowMs);
+  const problems = new Set(existingAlert?.problems).add('host_declined');
+  const alert = createSupervisorAlert(visit, [...problems], nowMs);
   transaction.set(reference, alert);
   return alert;
 }
