@@ -5,15 +5,26 @@ export interface GroupLock {
   runLocked(group: LockGroup, operation: () => Promise<unknown>): Promise<void>;
 }
 
+interface Waiter {
+  queuedAt: number;
+  resolve(): void;
+}
+
+const OTHER_GROUP = { commit: 'listen', listen: 'commit' } as const;
+
+// How long a group accepts more operations while the other group waits. A running commit may be
+// blocked by the transaction of a later one.
+const JOIN_WINDOW_MS = { commit: 1000, listen: 0 };
+
 export function createGroupLock(): GroupLock {
-  const waiters: Record<LockGroup, (() => void)[]> = { commit: [], listen: [] };
+  const waiters: Record<LockGroup, Waiter[]> = { commit: [], listen: [] };
   let activeGroup: LockGroup = 'commit';
   let activeCount = 0;
 
-  // A commit always joins other commits, because one of them may be waiting for its transaction.
   function canStart(group: LockGroup): boolean {
-    const canJoin = group === activeGroup && (group === 'commit' || waiters.commit.length === 0);
-    return activeCount === 0 || canJoin;
+    const [otherWaiter] = waiters[OTHER_GROUP[group]];
+    const canJoin = !otherWaiter || Date.now() - otherWaiter.queuedAt < JOIN_WINDOW_MS[group];
+    return activeCount === 0 || (group === activeGroup && canJoin);
   }
 
   async function acquireLock(group: LockGroup): Promise<void> {
@@ -21,16 +32,16 @@ export function createGroupLock(): GroupLock {
       activeGroup = group;
       activeCount += 1;
     } else {
-      await new Promise<void>((resolve) => waiters[group].push(resolve));
+      await new Promise<void>((resolve) => waiters[group].push({ queuedAt: Date.now(), resolve }));
     }
   }
 
   function releaseLock(): void {
     activeCount -= 1;
     if (activeCount === 0) {
-      activeGroup = activeGroup === 'commit' ? 'listen' : 'commit';
+      activeGroup = OTHER_GROUP[activeGroup];
       activeCount = waiters[activeGroup].length;
-      waiters[activeGroup].splice(0).forEach((resolve) => resolve());
+      waiters[activeGroup].splice(0).forEach(({ resolve }) => resolve());
     }
   }
 

@@ -4,51 +4,68 @@ import { withTimeout } from '@domain';
 
 import type { GroupLock } from './createGroupLock';
 
-import { getTargetChangeType, readGrpcMessages } from './grpcMessages';
+import { decodeRequest, decodeResponse, encodeRequest, readMessages } from './listenMessages';
 
 // Limits how long an unanswered request blocks every commit.
-const ANSWER_TIMEOUT_MS = 5000;
+const ANSWER_TIMEOUT_MS = 10_000;
 
 /** Forwards the requests of `stream` and its end one at a time, each while no commit is running. */
 export function forwardListenStream(
   lock: GroupLock,
   stream: ServerHttp2Stream,
-  openUpstream: () => ClientHttp2Stream,
+  upstream: ClientHttp2Stream,
 ): void {
-  let upstream: ClientHttp2Stream | undefined;
+  const targetIds = new Set<number>();
+  let database = '';
   let queue = Promise.resolve();
   let isAddingTarget = false;
   let resolveAnswer = (): void => undefined;
 
   // An answer is REMOVE, or ADD up to the next NO_CHANGE. Each commit also sends a NO_CHANGE.
   function handleResponse(message: Buffer): void {
-    const changeType = getTargetChangeType(message);
-    isAddingTarget ||= changeType === 'ADD';
-    if (changeType === 'REMOVE' || (changeType === 'NO_CHANGE' && isAddingTarget)) {
+    const change = decodeResponse(message).targetChange;
+    if (change?.type === 'ADD') {
+      change.targetIds.forEach((targetId) => targetIds.add(targetId));
+      isAddingTarget = true;
+    } else if (change?.type === 'REMOVE' || (change?.type === 'NO_CHANGE' && isAddingTarget)) {
+      change.targetIds.forEach((targetId) => targetIds.delete(targetId));
       isAddingTarget = false;
       resolveAnswer();
     }
   }
 
-  function connectUpstream(): ClientHttp2Stream {
-    const newUpstream = openUpstream().once('close', () => resolveAnswer());
-    readGrpcMessages(newUpstream, handleResponse);
-    return newUpstream;
-  }
-
-  function enqueueRequest(sendRequest: (target: ClientHttp2Stream) => void): void {
-    async function sendAndWait(): Promise<void> {
-      upstream ??= connectUpstream();
-      if (upstream.writable) {
-        const answer = new Promise<void>((resolve) => (resolveAnswer = resolve));
-        sendRequest(upstream);
-        await withTimeout(answer, ANSWER_TIMEOUT_MS);
-      }
+  async function sendAndWait(sendData: () => void): Promise<void> {
+    if (upstream.writable) {
+      const answer = new Promise<void>((resolve) => (resolveAnswer = resolve));
+      sendData();
+      await withTimeout(answer, ANSWER_TIMEOUT_MS);
     }
-    queue = queue.then(() => lock.runLocked('listen', sendAndWait)).catch(console.error);
   }
 
-  const endUpstream = (): void => enqueueRequest((target) => target.end());
-  readGrpcMessages(stream, (message) => enqueueRequest((target) => target.write(message)));
-  stream.once('end', endUpstream).once('close', endUpstream);
+  async function forwardRequest(message: Buffer): Promise<void> {
+    const request = decodeRequest(message);
+    database = request.database;
+    // The emulator does not answer the removal of a target that its rules have already refused.
+    if (!request.removeTarget || targetIds.has(request.removeTarget)) {
+      await sendAndWait(() => upstream.write(message));
+    }
+  }
+
+  // The emulator keeps the document targets of an ended stream, and fails a later write to them.
+  async function endUpstream(): Promise<void> {
+    for (const removeTarget of targetIds) {
+      await forwardRequest(encodeRequest({ database, removeTarget }));
+    }
+    await sendAndWait(() => upstream.end());
+  }
+
+  function enqueueOperation(operation: () => Promise<void>): void {
+    queue = queue.then(() => lock.runLocked('listen', operation)).catch(console.error);
+  }
+
+  readMessages(upstream, handleResponse);
+  upstream.once('close', () => resolveAnswer());
+  readMessages(stream, (message) => enqueueOperation(() => forwardRequest(message)));
+  stream.once('end', () => enqueueOperation(endUpstream));
+  stream.once('close', () => enqueueOperation(endUpstream));
 }

@@ -33,7 +33,7 @@ export function startGateway(port: number, upstreamPort: number): Promise<HttpLi
     }
 
     if (headers[':path']?.endsWith('/Listen')) {
-      forwardListenStream(lock, stream, openUpstream);
+      forwardListenStream(lock, stream, openUpstream());
     } else if (headers[':path']?.endsWith('/Commit')) {
       const body = await buffer(stream.iterator({ destroyOnReturn: false }));
       await lock.runLocked('commit', () => finished(openUpstream().end(body)));

@@ -2,6 +2,8 @@ import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { createGroupLock } from '../createGroupLock';
 
+afterEach(() => jest.restoreAllMocks());
+
 async function startOperation(lock, group) {
   const operation = { finish: undefined, hasStarted: false };
   void lock.runLocked(group, () => {
@@ -41,6 +43,15 @@ test('starts a commit beside another although a listen is waiting', async () => 
   await startOperation(lock, 'listen');
 
   expect((await startOperation(lock, 'commit')).hasStarted).toBe(true);
+});
+
+test('queues a commit behind a listen that has waited for a second', async () => {
+  const lock = createGroupLock();
+  await startOperation(lock, 'commit');
+  await startOperation(lock, 'listen');
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 1000);
+
+  expect((await startOperation(lock, 'commit')).hasStarted).toBe(false);
 });
 
 test('queues a listen behind a waiting commit', async () => {
