@@ -74,7 +74,9 @@ export async function forwardHttpRequest(
     return;
   }
 
-  const upstreamResponse = await sendUpstream(route, request, body, signal);
+  const url = new URL(`http://${EMULATOR_HOST}:${route.upstreamPort}${request.url}`);
+  const upstreamResponse = await sendUpstream(url, request, body, signal);
+  route.channelTracker.trackRequest(url, body.toString());
   loggedRequest.serverStatus = upstreamResponse.statusCode;
   if (action?.kind === 'drop_response') {
     throw new Error(`rule dropped the response for target ${loggedRequest.target}`);
@@ -105,17 +107,15 @@ function sendJson(response: ServerResponse, status: number, content: object): vo
 }
 
 function sendUpstream(
-  { upstreamPort }: ProxyRoute,
+  url: URL,
   request: IncomingMessage,
   body: Buffer,
   signal: AbortSignal,
 ): Promise<IncomingMessage> {
   // An uncompressed response is required for rewriting signed URLs.
   const { 'accept-encoding': acceptEncoding, connection, host, ...headers } = request.headers;
-  const { method, url: path } = request;
-  const options = { agent: false, headers, host: EMULATOR_HOST, method, path, port: upstreamPort };
   return new Promise((resolve, reject) => {
-    sendRequest({ ...options, signal }, resolve)
+    sendRequest(url, { agent: false, headers, method: request.method, signal }, resolve)
       .on('error', reject)
       .end(body);
   });

@@ -18,8 +18,12 @@ export async function startFaultProxy(
   conditions: NetworkConditions,
   ports: Partial<ServicePorts> = {},
 ): Promise<FaultProxy> {
+  const channelTracker = createChannelTracker();
   const startService = (service: keyof ServicePorts): Promise<HttpListener> =>
-    startListener({ conditions, service, upstreamPort: EMULATOR_PORTS[service] }, ports[service]);
+    startListener(
+      { channelTracker, conditions, service, upstreamPort: EMULATOR_PORTS[service] },
+      ports[service],
+    );
   const listeners = await Promise.all([
     startService('auth'),
     startService('firestore'),
@@ -30,29 +34,21 @@ export async function startFaultProxy(
   return {
     async close() {
       await Promise.all(listeners.map((listener) => listener.close()));
+      await channelTracker.removeTargets();
     },
     closeConnections: () => listeners.forEach((listener) => listener.closeConnections()),
     ports: { auth: auth.port, firestore: firestore.port, functions: functions.port },
   };
 }
 
-async function startListener(route: ProxyRoute, port?: number): Promise<HttpListener> {
-  const channelTracker = createChannelTracker(route.upstreamPort);
-  const listener = await listenForHttp(
+function startListener(route: ProxyRoute, port?: number): Promise<HttpListener> {
+  return listenForHttp(
     {
       handleGrpcStream: (stream, headers) => forwardGrpcStream(route, stream, headers),
       handleHttpRequest(request, response) {
-        channelTracker.trackRequest(request.url ?? '');
         forwardHttpRequest(route, request, response).catch(() => response.destroy());
       },
     },
     port,
   );
-
-  return {
-    ...listener,
-    async close() {
-      await Promise.all([listener.close(), channelTracker.terminateChannels()]);
-    },
-  };
 }
