@@ -1,5 +1,6 @@
 import type { Scenarios } from '../types';
 
+import { updateUser } from '../../../admin/operations/updateUser';
 import {
   admitPass,
   captureWithText,
@@ -11,6 +12,13 @@ import {
 } from '../steps';
 
 export const scenarios: Scenarios = {
+  admitted: {
+    async runSteps(context) {
+      await signInAndSync(context);
+      await admitPass(context, context.community.passes.longName.qrText);
+      await context.captureScreen('long-name');
+    },
+  },
   empty: {
     async runSteps(context) {
       await signInAndSync(context);
@@ -52,6 +60,16 @@ export const scenarios: Scenarios = {
       phone.network.addRule({ action, target: 'admitVisit' });
       await phone.setOffline(false);
       await captureWithText(context, 'needs-password', t('session:notices.passwordTitle'));
+    },
+  },
+  revoked: {
+    async runSteps(context) {
+      const { admin, community, t } = context;
+      await signInAndSync(context);
+      await refuseAuthRequests(context, /\/v1\/token/, 'TOKEN_EXPIRED');
+      // A new role makes the app refresh its token.
+      await updateUser(admin, community.logins.guard.userId, { role: 'supervisor' });
+      await captureWithText(context, 'sync-paused', t('dashboard:sync.needs_password'));
     },
   },
   supervisor: {

@@ -56,6 +56,17 @@ async function answerRequest(
 }
 
 export const scenarios: Scenarios = {
+  closed: {
+    async runSteps(context) {
+      const { phone, t } = context;
+      await signInAndSync(context);
+      await askHost(context, 'Daniel Okafor', 'B-110');
+      await answerRequest(context, 'Daniel Okafor', 'approved');
+      await phone.setOffline(true);
+      await phone.controlDevice(({ clock }) => clock.advanceClocks(31 * 60_000));
+      await captureWithText(context, 'after-31-minutes', t('walkIn:closed.title'));
+    },
+  },
   empty: {
     async runSteps(context) {
       const { admin, community, t } = context;
