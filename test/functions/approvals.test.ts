@@ -75,6 +75,12 @@ describe('requestApproval', () => {
 });
 
 describe('respondToApproval', () => {
+  test('reports a later repetition of the same answer as already_answered', async () => {
+    const request = await addAnsweredRequest('declined');
+
+    expect(await answerRequest(request, 'declined')).toBe('already_answered');
+  });
+
   test('keeps the first answer', async () => {
     const request = await addAnsweredRequest('approved');
 
