@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { mkdir, open, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
@@ -7,6 +6,7 @@ import type { ProcessGroup } from './startProcessGroup';
 
 import firebaseConfig from '../../firebase.dev.json';
 import { buildFunctions } from '../../scripts/buildFunctions';
+import { forkFirestoreProxy } from '../firestoreProxy/forkFirestoreProxy';
 import { EMULATOR_PROJECT_ID } from './config';
 import { startProcessGroup } from './startProcessGroup';
 import { verifyPrerequisites } from './verifyPrerequisites';
@@ -61,28 +61,25 @@ export async function startEmulators({
     const firestorePid = await getFirestorePid();
     // The CLI waits for running functions. If it is killed first, it leaves that emulator running.
     void group.exited.then((exitCode) => exitCode === null && stopProcess(firestorePid));
-    await startGatewayProcess(group);
+    return await addFirestoreProxy(group);
   } catch (error) {
     await group.stopProcesses();
     throw error;
   }
-  return group;
 }
 
-/** The gateway stops with `emulators`. */
-async function startGatewayProcess(emulators: ProcessGroup): Promise<void> {
-  const gateway = startProcessGroup(process.execPath, ['--import=tsx', 'dev/gateway/index.ts'], {
-    cwd: PROJECT_DIRECTORY,
-    stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
-  });
-  void emulators.exited.then(gateway.stopProcesses);
-  const isReady = await Promise.race([
-    once(gateway.child, 'message').then(() => true),
-    gateway.exited.then(() => false),
-  ]);
-  if (!isReady) {
-    throw new Error(`The Firestore gateway exited with code ${gateway.child.exitCode}.`);
-  }
+/** Starts the Firestore proxy. It stops after the emulators, and its failure stops them. */
+async function addFirestoreProxy(group: ProcessGroup): Promise<Emulators> {
+  const proxy = await forkFirestoreProxy();
+  void proxy.exited.then(group.stopProcesses);
+  const exited = group.exited.finally(proxy.stopProcess);
+  return {
+    exited,
+    async stopProcesses() {
+      await group.stopProcesses();
+      await exited;
+    },
+  };
 }
 
 async function getFirestorePid(): Promise<number> {

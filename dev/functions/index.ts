@@ -11,7 +11,7 @@ import { createFakePushSender } from './createFakePushSender';
 import { servePhoto } from './servePhoto';
 import { DEV_SIGNING_KEY } from './signingKey';
 
-// The Firebase CLI sets the emulator's own address, which bypasses the gateway.
+// The Firebase CLI sets the emulator's own address, which bypasses the Firestore proxy.
 process.env.FIRESTORE_EMULATOR_HOST = EMULATOR_CLIENT_ENVIRONMENT.FIRESTORE_EMULATOR_HOST;
 
 const { projectId } = initializeApp().options;

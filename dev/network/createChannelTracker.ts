@@ -1,7 +1,7 @@
 export interface ChannelTracker {
   /** Removes every target that is still registered. */
   removeTargets(): Promise<void>;
-  /** Call it for each request that the emulator has answered. */
+  /** Call it for each request that the emulator has responded to. */
   trackRequest(url: URL, body: string): void;
 }
 
@@ -10,7 +10,7 @@ interface Channel {
   messageCount: number;
   sessionId?: string;
   targetIds: Set<number>;
-  /** The address of the latest request that had messages. */
+  /** The URL of the latest request that had messages. */
   url: URL;
 }
 
@@ -39,7 +39,9 @@ export function createChannelTracker(): ChannelTracker {
         channels.unshift({ messageCount: 0, targetIds: new Set(), url });
       }
       // A handshake has no session id, so the next request supplies it.
-      const channel = channels.find((other) => !other.sessionId || other.sessionId === sessionId);
+      const channel =
+        channels.find((other) => other.sessionId === sessionId) ??
+        channels.find((other) => !other.sessionId);
       if (channel) {
         channel.sessionId = sessionId;
         trackMessages(channel, url, new URLSearchParams(body));

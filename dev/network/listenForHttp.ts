@@ -23,7 +23,7 @@ export interface HttpListener {
   port: number;
 }
 
-/** Serves HTTP/1 and gRPC on one loopback port, as Firestore does. The OS chooses `port` 0. */
+/** Serves HTTP/1 and gRPC on one loopback port. With `port` 0, the OS assigns one. */
 export async function listenForHttp(
   { handleGrpcStream, handleHttpRequest }: HttpHandlers,
   port = 0,

@@ -19,7 +19,7 @@ test.each([
   ['commit', 'listen', false],
   ['listen', 'commit', false],
   ['listen', 'listen', true],
-])('during a %s, the start of a %s is %s', async (activeGroup, group, expected) => {
+])('during a %s, hasStarted of a %s is %s', async (activeGroup, group, expected) => {
   const lock = createGroupLock();
   await startOperation(lock, activeGroup);
 
@@ -37,7 +37,7 @@ test('starts a waiting operation when the other group has finished', async () =>
   expect(listen.hasStarted).toBe(true);
 });
 
-test('starts a commit beside another although a listen is waiting', async () => {
+test('starts a commit concurrently with another although a listen is waiting', async () => {
   const lock = createGroupLock();
   await startOperation(lock, 'commit');
   await startOperation(lock, 'listen');

@@ -13,7 +13,7 @@ interface Waiter {
 const OTHER_GROUP = { commit: 'listen', listen: 'commit' } as const;
 
 // How long a group accepts more operations while the other group waits. A running commit may be
-// blocked by the transaction of a later one.
+// blocked by the transaction of a later one; after the window, the emulator's lock timeout ends that.
 const JOIN_WINDOW_MS = { commit: 1000, listen: 0 };
 
 export function createGroupLock(): GroupLock {

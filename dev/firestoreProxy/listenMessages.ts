@@ -2,12 +2,16 @@ import type { Readable } from 'node:stream';
 
 import { parse } from 'protobufjs';
 
-// The fields of google.firestore.v1 that the gateway uses. Decoding skips the others.
+// The fields of google.firestore.v1 that the proxy uses. Decoding skips the others.
 const { root } = parse(`
   syntax = "proto3";
   message ListenRequest {
     string database = 1;
+    Target add_target = 2;
     int32 remove_target = 3;
+  }
+  message Target {
+    int32 target_id = 5;
   }
   message ListenResponse {
     TargetChange target_change = 2;
@@ -22,7 +26,8 @@ const { root } = parse(`
 // A compression flag, and the length of the message as a 32-bit integer.
 const PREFIX_LENGTH = 5;
 
-export interface ListenRequest {
+interface ListenRequest {
+  addTarget?: { targetId: number } | null;
   database: string;
   /** 0 in a request that adds a target. */
   removeTarget: number;

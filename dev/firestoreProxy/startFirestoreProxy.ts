@@ -1,5 +1,10 @@
 import type { IncomingMessage, ServerResponse } from 'node:http';
-import type { ClientHttp2Stream, IncomingHttpHeaders, ServerHttp2Stream } from 'node:http2';
+import type {
+  ClientHttp2Session,
+  ClientHttp2Stream,
+  IncomingHttpHeaders,
+  ServerHttp2Stream,
+} from 'node:http2';
 
 import { request as sendRequest } from 'node:http';
 import { connect, constants } from 'node:http2';
@@ -16,17 +21,25 @@ import { forwardListenStream } from './forwardListenStream';
 
 /**
  * Listens on `port` in front of the running Firestore emulator. When a gRPC listener starts or ends
- * during a commit, the emulator corrupts that stream or fails that commit, so they take turns here.
+ * during a commit, the emulator corrupts that stream or fails that commit. Here they are
+ * mutually exclusive.
  */
-export function startGateway(port: number, upstreamPort: number): Promise<HttpListener> {
+export function startFirestoreProxy(port: number, upstreamPort: number): Promise<HttpListener> {
   const lock = createGroupLock();
-  const session = connect(`http://${EMULATOR_HOST}:${upstreamPort}`);
+  let session = connectSession();
 
-  async function forwardGrpcStream(
+  function connectSession(): ClientHttp2Session {
+    return connect(`http://${EMULATOR_HOST}:${upstreamPort}`).on('error', console.error);
+  }
+
+  async function proxyGrpcStream(
     stream: ServerHttp2Stream,
     headers: IncomingHttpHeaders,
   ): Promise<void> {
     function openUpstream(): ClientHttp2Stream {
+      if (session.closed || session.destroyed) {
+        session = connectSession();
+      }
       const upstream = session.request(headers).on('error', (error) => stream.destroy(error));
       relayGrpcResponse(upstream, stream, () => !stream.destroyed);
       return upstream;
@@ -43,7 +56,7 @@ export function startGateway(port: number, upstreamPort: number): Promise<HttpLi
     }
   }
 
-  async function forwardHttpRequest(
+  async function proxyHttpRequest(
     request: IncomingMessage,
     response: ServerResponse,
   ): Promise<void> {
@@ -69,10 +82,10 @@ export function startGateway(port: number, upstreamPort: number): Promise<HttpLi
     {
       handleGrpcStream(stream, headers) {
         const resetStream = (): void => stream.close(constants.NGHTTP2_INTERNAL_ERROR);
-        forwardGrpcStream(stream.on('error', resetStream), headers).catch(resetStream);
+        proxyGrpcStream(stream.on('error', resetStream), headers).catch(resetStream);
       },
       handleHttpRequest(request, response) {
-        forwardHttpRequest(request, response).catch(() => response.destroy());
+        proxyHttpRequest(request, response).catch(() => response.destroy());
       },
     },
     port,
