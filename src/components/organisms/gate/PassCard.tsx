@@ -7,6 +7,7 @@ import type { Pass } from '@domain';
 
 import { spacing } from '@/assets/theme';
 import { AppText, Card, DetailRow, Divider, Pill, RecordTitle } from '@/components';
+import { useIsLargeText } from '@/utils';
 
 interface PassCardProps {
   pass: Pass;
@@ -16,6 +17,7 @@ interface PassCardProps {
 
 export function PassCard({ pass, validity }: PassCardProps): ReactElement {
   const { t } = useTranslation(['gate', 'common']);
+  const isLargeText = useIsLargeText();
   const usesLeft = pass.type === 'single' ? String(pass.usesLeft ?? 0) : t('pass.noLimit');
 
   return (
@@ -30,22 +32,27 @@ export function PassCard({ pass, validity }: PassCardProps): ReactElement {
         </View>
         <Pill label={t(`common:passTypes.${pass.type}`)} tone="accent" />
       </View>
-      <Divider />
-      <View style={styles.facts}>
-        <DetailRow
-          label={t('pass.valid')}
-          layout="stacked"
-          style={styles.validity}
-          value={validity}
-        />
-        <DetailRow label={t('pass.usesLeft')} layout="stacked" value={usesLeft} />
-      </View>
+      {pass.status !== 'revoked' && (
+        <>
+          <Divider />
+          <View style={[styles.facts, !isLargeText && styles.factsInRow]}>
+            <DetailRow
+              label={t('pass.valid')}
+              layout="stacked"
+              style={!isLargeText && styles.validity}
+              value={validity}
+            />
+            <DetailRow label={t('pass.usesLeft')} layout="stacked" value={usesLeft} />
+          </View>
+        </>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  facts: { flexDirection: 'row', gap: spacing.md },
+  facts: { gap: spacing.md },
+  factsInRow: { flexDirection: 'row' },
   row: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   validity: { flex: 1 },
   visitor: { flexGrow: 1, gap: 2, maxWidth: '100%' },
