@@ -60,7 +60,12 @@ export function ListRow({
     <>
       {leading}
       <View style={styles.text}>
-        <AppText numberOfLines={2} tone={isDisabled ? 'secondary' : titleTone} variant="label">
+        {/* A row that opens nothing is the only place to read its whole title. */}
+        <AppText
+          numberOfLines={onPress ? 2 : undefined}
+          tone={isDisabled ? 'secondary' : titleTone}
+          variant="label"
+        >
           {title}
         </AppText>
         {renderSecondary(subtitle, 'subtitle')}
