@@ -65,7 +65,7 @@ export const scenarios: Scenarios = {
       await waitForText(context, t('incidents:upload.failed.label'));
       await captureScreen('list');
       await pressRow(context, LONG_TITLE);
-      await captureWithText(context, 'detail', t('incidents:upload.review'));
+      await captureWithText(context, 'detail', t('actions.seePendingItems'));
     },
   },
 };

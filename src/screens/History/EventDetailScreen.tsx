@@ -23,6 +23,10 @@ export function EventDetailScreen({
   // The server's copy replaces a pending event while the screen is open.
   const event = useStoreSelector((state) => selectEvent(state, id)) ?? route.params.event;
   const sendState = useStoreSelector(selectEventSendStates).get(id);
+  const reviewAction = {
+    label: t('common:actions.seePendingItems'),
+    onPress: () => navigation.navigate('PendingItems'),
+  };
 
   return (
     <StackScreen onBack={navigation.goBack} title={t('detail.title')}>
@@ -30,6 +34,7 @@ export function EventDetailScreen({
       {sendState && (
         <Notice
           {...SEND_STATE_STYLES[sendState]}
+          action={sendState === 'failed' ? reviewAction : undefined}
           message={t(`detail.${sendState}`)}
           title={t(`common:states.${sendState}`)}
         />

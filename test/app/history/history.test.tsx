@@ -140,7 +140,7 @@ test('loads older events when the connection returns', async () => {
   const app = await signInAsGuard(await createSiteWithEvents([{}], LAST_WEEK_MS));
   app.phone.goOffline();
   await openTab(app, 'History');
-  await app.findByText('No events match filters');
+  await app.findByText('No events on this phone');
 
   app.phone.goOnline();
 
@@ -160,6 +160,21 @@ test('marks an entry as pending until the server has it', async () => {
 
   await waitUntil(() => expect(app.queryByText('Pending')).toBeNull());
   expect(getListedNames(app)).toEqual(['Laura Mendez']);
+});
+
+test('leads from a refused event to Pending items', async () => {
+  const fixture = await createSiteFixture();
+  const { qrText } = await fixture.addPass();
+  const app = await signInAsGuard(fixture);
+  const action = { code: 'invalid-argument', kind: 'error' } as const;
+  app.phone.network.addRule({ action, target: 'admitVisit' });
+  await admitPassHolder(app, qrText);
+  await openTab(app, 'History');
+  await pressButton(app, /^Laura Mendez, Entry/);
+
+  await pressButton(app, 'See pending items');
+
+  expect(await app.findByText('The server did not accept it.')).toBeTruthy();
 });
 
 test("limits a custom range to whole days of the site's timezone", async () => {

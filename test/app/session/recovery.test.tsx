@@ -25,7 +25,7 @@ test.each(['state:session#0', 'preferences'])(
     await phone.controls.storage.setEntries({ [storageKey]: 'corrupt' });
     const restartedApp = await restartApp(app);
 
-    await pressButton(restartedApp, 'Reset this phone');
+    await pressButton(restartedApp, 'Reset Gatelight');
     await pressButton(restartedApp, 'Delete everything');
     await signInAs(restartedApp, guard);
 

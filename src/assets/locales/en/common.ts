@@ -9,6 +9,7 @@ export const common = {
     openSettings: 'Open Settings',
     remove: 'Remove',
     retry: 'Retry',
+    seePendingItems: 'See pending items',
   },
   admissionProblems: {
     already_used: 'Single-use pass used twice',

@@ -17,8 +17,9 @@ export const gate = {
     photoRequired: 'Take a photo to admit',
     refused: 'The entry was refused. Scan the pass again.',
     storageFailed: "The phone couldn't save the entry. Free up some space and try again.",
-    watchlistNoteRequired: 'Add a note to admit',
-    watchlistRejected: 'This visitor was just added to the watchlist. Add a note to admit anyway.',
+    watchlistNoteRequired: 'Enter a reason to admit',
+    watchlistRejected:
+      'This visitor was just added to the watchlist. Enter a reason to admit anyway.',
   },
   banner: {
     admittedAt: 'Admitted {{time}}',

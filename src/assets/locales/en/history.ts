@@ -46,6 +46,7 @@ export const history = {
     noMatches: 'No events match filters',
     noMatchesHint: 'Try fewer words, or a wider date range.',
     offlineEmptyHint: 'The whole log is searched when you are back online.',
+    offlineEmptyTitle: 'No events on this phone',
     offlineEnd: 'Earlier events load when you are back online',
     offlineMessage: 'Offline. Showing events saved on this phone.',
   },

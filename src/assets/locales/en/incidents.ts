@@ -125,6 +125,5 @@ export const incidents = {
       label: 'Photos pending',
       message: 'The incident is reported. Its photos are still waiting to upload.',
     },
-    review: 'See pending items',
   },
 } as const;

@@ -31,7 +31,8 @@ export const panic = {
     acknowledged: '{{name}} has seen your alert.',
     nextAttempt: 'Next try in {{seconds}} s.',
     notifying: 'Notifying your supervisors…',
-    paused: 'This phone must be signed in again before it can send. Call or radio for help.',
+    paused:
+      'This phone must be signed in again. Go back and enter your password to send the alert. Call or radio for help.',
     reached_one: 'The notification reached {{count}} supervisor.',
     reached_other: 'The notification reached {{count}} supervisors.',
     resolved: '{{name}} marked your alert as resolved.',

@@ -107,12 +107,12 @@ export const session = {
     success: 'Signed out',
   },
   startup: {
-    erase: 'Reset this phone',
+    erase: 'Reset Gatelight',
     eraseConfirm: 'Delete everything',
     eraseFailed: "The data couldn't be deleted. Restart the phone and try again.",
     eraseMessage:
       'Entries, exits, incidents, alerts and photos that have not synced are lost for good, and so are drafts. Everything that has synced is safe. You will need a connection to sign in again.',
-    eraseTitle: 'Delete the data on this phone?',
+    eraseTitle: "Delete Gatelight's data?",
     failedHint: 'Nothing has been deleted. Try again, or restart the phone if it keeps happening.',
     failedTitle: "Gatelight couldn't open its saved data",
   },

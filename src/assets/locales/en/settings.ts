@@ -23,7 +23,6 @@ export const settings = {
       transient: "Couldn't reach the server. It retries by itself.",
       unauthenticated: "The server didn't accept your sign-in. It is sent after you sign in again.",
     },
-    failed: 'Failed',
     failedCount_one: '{{count}} needs your attention',
     failedCount_other: '{{count}} need your attention',
     kinds: {
@@ -36,11 +35,11 @@ export const settings = {
       photo: 'Photo',
     },
     none: 'None',
-    offlineMessage: 'These items are safe on this phone and are sent when the connection returns.',
+    offlineMessage:
+      'Pending items are safe on this phone and are sent when the connection returns.',
     photos_one: '{{count}} photo',
     photos_other: '{{count}} photos',
     title: 'Pending items',
-    waiting: 'Waiting',
   },
   permissions: {
     camera: 'Camera',

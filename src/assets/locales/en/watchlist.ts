@@ -38,7 +38,7 @@ export const watchlist = {
     noDetails: "The details haven't reached this phone yet.",
     note: 'Reason for admitting',
     noteHint: 'Required. Your supervisor will be alerted.',
-    noteRequired: 'Add a note to admit someone on the watchlist.',
+    noteRequired: 'On the watchlist: enter a reason for admitting.',
     title: 'On the watchlist',
   },
 } as const;

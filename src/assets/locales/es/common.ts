@@ -12,6 +12,7 @@ export const common: Translation<typeof english> = {
     openSettings: 'Abrir ajustes',
     remove: 'Quitar',
     retry: 'Reintentar',
+    seePendingItems: 'Ver pendientes',
   },
   admissionProblems: {
     already_used: 'Pase de un solo uso usado dos veces',

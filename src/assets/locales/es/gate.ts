@@ -19,10 +19,10 @@ export const gate: Translation<typeof english> = {
     photoRejected: 'Esta entrada necesita una foto. Tómala y vuelve a admitir.',
     photoRequired: 'Toma una foto para admitir',
     refused: 'Se rechazó la entrada. Vuelve a escanear el pase.',
-    storageFailed: 'El teléfono no pudo guardar la entrada. Libera espacio y inténtalo de nuevo.',
-    watchlistNoteRequired: 'Añade una nota para admitir',
+    storageFailed: 'El teléfono no pudo guardar la entrada. Libera espacio e inténtalo de nuevo.',
+    watchlistNoteRequired: 'Escribe el motivo para admitir',
     watchlistRejected:
-      'Acaban de añadir a este visitante a la lista de vigilancia. Añade una nota para admitirlo.',
+      'Acaban de añadir a este visitante a la lista de vigilancia. Escribe el motivo para admitirlo.',
   },
   banner: {
     admittedAt: 'Entró {{time}}',
@@ -66,11 +66,11 @@ export const gate: Translation<typeof english> = {
   },
   denial: {
     failed: 'El teléfono no pudo guardar esta denegación en el Historial.',
-    recorded: 'Quedó en el Historial como denegada',
+    recorded: 'Denegación registrada en el Historial',
   },
   deny: {
     confirm: 'Denegar entrada',
-    failed: 'El teléfono no pudo guardar la denegación. Libera espacio y inténtalo de nuevo.',
+    failed: 'El teléfono no pudo guardar la denegación. Libera espacio e inténtalo de nuevo.',
     note: 'Detalles',
     noteRequired: 'Describe el motivo.',
     reason: 'Motivo',
@@ -85,7 +85,7 @@ export const gate: Translation<typeof english> = {
   },
   inside: {
     missedExit: 'Si lo admites de nuevo, esa visita se cierra como salida no registrada.',
-    since: 'Ya está dentro desde {{time}}',
+    since: 'Ya está dentro. Entrada: {{time}}',
   },
   pass: {
     noLimit: 'Sin límite',

@@ -49,6 +49,7 @@ export const history: Translation<typeof english> = {
     noMatches: 'Ningún evento coincide con los filtros',
     noMatchesHint: 'Prueba con menos palabras o con más fechas.',
     offlineEmptyHint: 'Se buscará en todo el historial cuando vuelva la conexión.',
+    offlineEmptyTitle: 'No hay eventos en este teléfono',
     offlineEnd: 'Los eventos anteriores se cargarán cuando vuelva la conexión',
     offlineMessage: 'Sin conexión. Se muestran los eventos guardados en este teléfono.',
   },

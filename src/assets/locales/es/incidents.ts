@@ -129,6 +129,5 @@ export const incidents: Translation<typeof english> = {
       label: 'Fotos pendientes',
       message: 'El incidente está reportado. Sus fotos aún no se han subido.',
     },
-    review: 'Ver pendientes',
   },
 };

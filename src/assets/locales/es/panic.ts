@@ -14,7 +14,7 @@ export const panic: Translation<typeof english> = {
     unreached: 'Enviada, pero no llegó a ningún supervisor',
   },
   call: {
-    label: 'Llamar al contacto de emergencia',
+    label: 'Contacto de emergencia',
   },
   control: {
     action: 'Enviar alerta de pánico',
@@ -34,7 +34,8 @@ export const panic: Translation<typeof english> = {
     acknowledged: '{{name}} ya vio tu alerta.',
     nextAttempt: 'Nuevo intento en {{seconds}} s.',
     notifying: 'Avisando a tus supervisores…',
-    paused: 'Hay que iniciar sesión de nuevo para poder enviarla. Pide ayuda por teléfono o radio.',
+    paused:
+      'Hay que iniciar sesión de nuevo. Vuelve atrás y escribe tu contraseña para enviarla. Pide ayuda por teléfono o radio.',
     reached_one: 'La notificación llegó a {{count}} supervisor.',
     reached_other: 'La notificación llegó a {{count}} supervisores.',
     resolved: '{{name}} marcó tu alerta como resuelta.',

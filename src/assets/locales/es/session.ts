@@ -110,12 +110,12 @@ export const session: Translation<typeof english> = {
     success: 'Sesión cerrada',
   },
   startup: {
-    erase: 'Restablecer este teléfono',
+    erase: 'Restablecer Gatelight',
     eraseConfirm: 'Borrar todo',
     eraseFailed: 'No se pudieron borrar los datos. Reinicia el teléfono e inténtalo de nuevo.',
     eraseMessage:
       'Las entradas, salidas, incidentes, alertas y fotos sin sincronizar se pierden para siempre, igual que los borradores. Lo ya sincronizado está a salvo. Necesitarás conexión para volver a iniciar sesión.',
-    eraseTitle: '¿Borrar los datos de este teléfono?',
+    eraseTitle: '¿Borrar los datos de Gatelight?',
     failedHint: 'No se borró nada. Inténtalo de nuevo o reinicia el teléfono si vuelve a pasar.',
     failedTitle: 'Gatelight no pudo abrir sus datos guardados',
   },

@@ -26,7 +26,6 @@ export const settings: Translation<typeof english> = {
       transient: 'No se pudo contactar al servidor. Se reintenta solo.',
       unauthenticated: 'El servidor no aceptó tu sesión. Se enviará cuando vuelvas a iniciarla.',
     },
-    failed: 'Falló',
     failedCount_one: '{{count}} requiere tu atención',
     failedCount_other: '{{count}} requieren tu atención',
     kinds: {
@@ -39,11 +38,11 @@ export const settings: Translation<typeof english> = {
       photo: 'Foto',
     },
     none: 'Ninguno',
-    offlineMessage: 'Estos registros están a salvo y se enviarán cuando vuelva la conexión.',
+    offlineMessage:
+      'Los registros pendientes están a salvo y se enviarán cuando vuelva la conexión.',
     photos_one: '{{count}} foto',
     photos_other: '{{count}} fotos',
     title: 'Pendientes',
-    waiting: 'En espera',
   },
   permissions: {
     camera: 'Cámara',

@@ -41,7 +41,7 @@ export const watchlist: Translation<typeof english> = {
     noDetails: 'Los detalles aún no han llegado a este teléfono.',
     note: 'Motivo para admitir',
     noteHint: 'Obligatorio. Se avisará a tu supervisor.',
-    noteRequired: 'Añade una nota para admitir a alguien de la lista de vigilancia.',
+    noteRequired: 'En la lista de vigilancia: escribe el motivo para admitir.',
     title: 'En la lista de vigilancia',
   },
 };

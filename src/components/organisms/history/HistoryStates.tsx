@@ -43,7 +43,7 @@ export function EmptyHistory({
       action={hasFilters ? { label: t('filters.clear'), onPress: onClearFilters } : undefined}
       hint={status === 'offline' ? t('list.offlineEmptyHint') : onlineHint}
       icon={hasFilters ? SearchX : History}
-      title={t('list.noMatches')}
+      title={t(status === 'offline' && !hasFilters ? 'list.offlineEmptyTitle' : 'list.noMatches')}
     />
   );
 }

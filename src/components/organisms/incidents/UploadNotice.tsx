@@ -14,12 +14,14 @@ interface UploadNoticeProps {
 }
 
 export function UploadNotice({ onReview, uploadState }: UploadNoticeProps): ReactElement {
-  const { t } = useTranslation('incidents');
+  const { t } = useTranslation(['incidents', 'common']);
   const hasFailed = uploadState === 'failed' || uploadState === 'photos_failed';
   return (
     <Notice
       {...UPLOAD_STYLES[uploadState]}
-      action={hasFailed ? { label: t('upload.review'), onPress: onReview } : undefined}
+      action={
+        hasFailed ? { label: t('common:actions.seePendingItems'), onPress: onReview } : undefined
+      }
       message={t(`upload.${uploadState}.message`)}
       title={t(`upload.${uploadState}.label`)}
     />

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 
 import Ban from 'lucide-react-native/icons/ban';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Clock from 'lucide-react-native/icons/clock';
 import FileExclamationPoint from 'lucide-react-native/icons/file-exclamation-point';
 import Image from 'lucide-react-native/icons/image';
 import LogIn from 'lucide-react-native/icons/log-in';
@@ -16,8 +14,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/assets/theme';
 
-import { AppText, Button, Card, IconDisc, Pill } from '../../atoms';
-import { ButtonRow, MetaLine } from '../../molecules';
+import { AppText, Button, Card, IconDisc } from '../../atoms';
+import { ButtonRow, MetaLine, SendStatePill } from '../../molecules';
 
 const KIND_DISCS = {
   denial: { icon: Ban, tone: 'danger' },
@@ -72,11 +70,7 @@ export const PendingActionCard = memo(function PendingActionCard({
             <AppText numberOfLines={2} style={styles.title} variant="label">
               {subject || kindLabel}
             </AppText>
-            <Pill
-              icon={hasFailed ? CircleAlert : Clock}
-              label={t(hasFailed ? 'pending.failed' : 'pending.waiting')}
-              tone={hasFailed ? 'danger' : 'warning'}
-            />
+            <SendStatePill sendState={hasFailed ? 'failed' : 'pending'} />
           </View>
           <MetaLine parts={details} />
           {lastError && (
