@@ -52,7 +52,7 @@ export const scenarios: Scenarios = {
   },
   refused: {
     async runSteps(context) {
-      const { captureScreen, phone, t } = context;
+      const { captureScreen, page, phone, t } = context;
       await signInAndSync(context);
       await openTab(context, 'incidents');
       await pressButton(context, t('incidents:list.new'));
@@ -65,6 +65,10 @@ export const scenarios: Scenarios = {
       await waitForText(context, t('incidents:upload.failed.label'));
       await captureScreen('list');
       await pressRow(context, LONG_TITLE);
+      await page
+        .getByRole('button', { name: t('photos:view') })
+        .nth(1)
+        .waitFor();
       await captureWithText(context, 'detail', t('actions.seePendingItems'));
     },
   },
