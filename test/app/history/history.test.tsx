@@ -136,6 +136,14 @@ test('searches the cached events offline, with a notice', async () => {
   expect(getListedNames(app)).toEqual(['Marta Gil']);
 });
 
+test('says so when no event matches the search', async () => {
+  const app = await openHistory(await createSiteWithEvents([{}]));
+
+  await searchHistory(app, 'marta');
+
+  expect(await app.findByText('No events match filters')).toBeOnTheScreen();
+});
+
 test('loads older events when the connection returns', async () => {
   const app = await signInAsGuard(await createSiteWithEvents([{}], LAST_WEEK_MS));
   app.phone.goOffline();
